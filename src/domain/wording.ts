@@ -1,0 +1,40 @@
+import type { Person } from '../types/entities';
+
+/** Returns "1 moment" or "3 moments". */
+export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "today", "yesterday", "3 days ago", "tomorrow" or "in 3 days". A past day has a negative `dayOffset`. */
+export function formatDayOffset(dayOffset: number): string {
+  if (dayOffset === 0) {
+    return 'today';
+  }
+  if (dayOffset < 0) {
+    return dayOffset === -1 ? 'yesterday' : `${-dayOffset} days ago`;
+  }
+  return dayOffset === 1 ? 'tomorrow' : `in ${dayOffset} days`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the nickname, or else the first word of the name. A name that starts with a title stays whole. */
+export function getShortName({ name, nickname }: Pick<Person, 'name' | 'nickname'>): string {
+  if (nickname) {
+    return nickname;
+  }
+  const [firstWord = name] = name.split(/\s+/);
+  return /^(mr|mrs|ms|dr|aunt|auntie|uncle|grandma|grandpa|the|.*\.)$/i.test(firstWord) ? name : firstWord;
+}
+
+/** Returns "Sam", "Sam and Mia", "Sam, Mia and Ari" or "Sam, Mia and 2 more". */
+export function formatPeople(people: readonly Person[]): string {
+  const names =
+    people.length > 3
+      ? [...people.slice(0, 2).map(getShortName), `${people.length - 2} more`]
+      : people.map(getShortName);
+  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}

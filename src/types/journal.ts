@@ -1,0 +1,38 @@
+import type { Film, Moment, Person, Photo, Plan, Reel, Reminder, Settings, StoryPoster } from './entities';
+import type { MonthKey } from './time';
+
+/** The version of both the storage format and the backup format. */
+export const SCHEMA_VERSION = 1;
+
+/** The moments whose `startAt` is in one month, newest first, and their photo records. Never empty. */
+export interface MonthShard {
+  readonly moments: readonly Moment[];
+  readonly photos: readonly Photo[];
+}
+
+export type MonthShards = Readonly<Record<MonthKey, MonthShard>>;
+
+/**
+ * Immutable. An update keeps the identity of every collection and month that it does not change,
+ * because both persistence and memoisation compare by reference.
+ */
+export interface Journal {
+  readonly months: MonthShards;
+  readonly people: readonly Person[];
+  readonly films: readonly Film[];
+  readonly plans: readonly Plan[];
+  readonly reminders: readonly Reminder[];
+  readonly reels: readonly Reel[];
+  readonly storyPosters: readonly StoryPoster[];
+  readonly settings: Settings;
+  /** Name of the directory that the records' media paths are relative to. An import switches to a new one. */
+  readonly mediaDirectoryName: string;
+}
+
+/** A moment with its references resolved. */
+export interface MomentDetails {
+  moment: Moment;
+  people: Person[];
+  photos: Photo[];
+  film: Film | undefined;
+}

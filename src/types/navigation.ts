@@ -1,0 +1,52 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Reel } from './entities';
+import type { CalendarDate } from './time';
+
+export type HubRouteName = 'Timeline' | 'People' | 'Reels' | 'Profile';
+
+export interface MomentEditParams {
+  /** The moment to edit. A new moment has none. */
+  momentId?: string;
+  /** Initial day of a new moment. */
+  date?: CalendarDate;
+  /** Initial person of a new moment. */
+  personId?: string;
+  /** The plan that a new moment completes. */
+  planId?: string;
+  /** Set by FilmSearch when it returns. */
+  selectedFilmId?: string;
+}
+
+export type RouteParams = {
+  Timeline: undefined;
+  People: undefined;
+  Reels: undefined;
+  Profile: undefined;
+  Day: { date: CalendarDate };
+  Search: undefined;
+  MomentDetail: { momentId: string };
+  MomentEdit: MomentEditParams;
+  PhotoViewer: { momentId: string; photoIndex: number };
+  FilmSearch: undefined;
+  PersonProfile: { personId: string };
+  PersonEdit: { personId?: string };
+  PersonMerge: { personId: string };
+  PlanDetail: { planId: string };
+  /** `id` is the plan or reminder to edit. `personId` and `date` are initial values of a new one. */
+  PlanEdit: { kind: 'plan' | 'reminder'; id?: string; personId?: string; date?: CalendarDate };
+  ReelCreate: { scope?: Reel['scope']; scopeRef?: string };
+  ReelDetail: { reelId: string };
+  PosterCreate: { momentId: string } | { personId: string };
+  PosterDetail: { posterId: string };
+  YearInReview: undefined;
+  BackupExport: undefined;
+  BackupImport: undefined;
+  Storage: undefined;
+  Privacy: undefined;
+  Attribution: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<RouteParams, RouteName>;
+
+export type Navigation = NativeStackNavigationProp<RouteParams>;
