@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { EMPTY_JOURNAL } from '../domain/journal';
+import { createTaskQueue } from '../domain/taskQueue';
+import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
+import type { Journal } from '../types/journal';
+import {
+  deleteUnreferencedKeys,
+  NewerSchemaVersionError,
+  readCurrentRevision,
+  writeRevision,
+  type Revision,
+} from './revisions';
+
+export type LoadFailure = 'unreadable' | 'missing' | 'newerVersion';
+
+export interface JournalState {
+  status: 'loading' | 'ready' | LoadFailure;
+  /** Empty until `status` is `ready`. */
+  journal: Journal;
+}
+
+export interface JournalStore extends Pick<StoreApi<JournalState>, 'getState' | 'getInitialState' | 'subscribe'> {
+  /** Never rejects: the outcome is in `status`. With `isJournalExpected`, empty storage is the `missing` failure. */
+  loadJournal(options: { isJournalExpected: boolean }): Promise<void>;
+  /**
+   * Persists the result of the pure function `update`, then publishes it. Commits run one at a time.
+   * Rejects, and leaves the state unchanged, when `update` throws, the write fails or `status` is not `ready`.
+   */
+  commitChanges(update: (journal: Journal) => Journal): Promise<void>;
+  /** Commits `journal` whatever the `status`. Only for an import, restore or erase that the user confirmed. */
+  replaceJournal(journal: Journal): Promise<void>;
+}
+
+export function createJournalStore(storage: KeyValueStorage, createRevisionId: () => string): JournalStore {
+  const { getState, getInitialState, setState, subscribe } = createStore<JournalState>(() => ({
+    status: 'loading',
+    journal: EMPTY_JOURNAL,
+  }));
+  const enqueueTask = createTaskQueue();
+  let currentRevision: Revision | undefined;
+
+  async function readJournal(isJournalExpected: boolean): Promise<JournalState> {
+    try {
+      currentRevision = await readCurrentRevision(storage);
+    } catch (error) {
+      currentRevision = undefined;
+      return {
+        status: error instanceof NewerSchemaVersionError ? 'newerVersion' : 'unreadable',
+        journal: EMPTY_JOURNAL,
+      };
+    }
+    if (currentRevision) {
+      return { status: 'ready', journal: currentRevision.journal };
+    }
+    return { status: isJournalExpected ? 'missing' : 'ready', journal: EMPTY_JOURNAL };
+  }
+
+  async function persistJournal(journal: Journal): Promise<void> {
+    currentRevision = await writeRevision(storage, createRevisionId(), journal, currentRevision);
+    setState({ status: 'ready', journal });
+    // The commit is complete. Keys that cannot be deleted now are deleted by the next one.
+    await Promise.allSettled([deleteUnreferencedKeys(storage, currentRevision)]);
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    loadJournal: ({ isJournalExpected }) => enqueueTask(async () => setState(await readJournal(isJournalExpected))),
+    replaceJournal: (journal) => enqueueTask(() => persistJournal(journal)),
+    commitChanges: (update) =>
+      enqueueTask(async () => {
+        const { status, journal } = getState();
+        if (status !== 'ready') {
+          throw new Error(`commitChanges requires status ready, got ${status}`);
+        }
+        const updatedJournal = update(journal);
+        if (updatedJournal !== journal) {
+          await persistJournal(updatedJournal);
+        }
+      }),
+  };
+}

@@ -1,0 +1,108 @@
+import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
+import { SCHEMA_VERSION, type Journal } from '../types/journal';
+import {
+  CURRENT_REVISION_KEY,
+  getChunkKey,
+  getManifestKey,
+  isRevisionKey,
+  joinShards,
+  listChunkKeys,
+  listManifestChunkKeys,
+  splitIntoChunks,
+  splitIntoShards,
+  type Manifest,
+} from './storageFormat';
+
+/** One stored state of the journal. */
+export interface Revision {
+  id: string;
+  manifest: Manifest;
+  journal: Journal;
+}
+
+export class NewerSchemaVersionError extends Error {}
+
+/** Returns `undefined` when storage holds no journal. Throws when any part of it is unreadable. */
+export async function readCurrentRevision(storage: KeyValueStorage): Promise<Revision | undefined> {
+  const revisionId = await storage.getItem(CURRENT_REVISION_KEY);
+  if (revisionId === null) {
+    return undefined;
+  }
+  const manifestKey = getManifestKey(revisionId);
+  const manifest: Manifest = JSON.parse(requireValue(manifestKey, await storage.getItem(manifestKey)));
+  if (manifest.schemaVersion > SCHEMA_VERSION) {
+    throw new NewerSchemaVersionError(`schemaVersion must be at most ${SCHEMA_VERSION}, got ${manifest.schemaVersion}`);
+  }
+
+  const chunksByKey = new Map(await storage.multiGet(listManifestChunkKeys(manifest)));
+  const shards = new Map<string, unknown>();
+  for (const [shardName, location] of Object.entries(manifest.shards)) {
+    const chunks = listChunkKeys(shardName, location).map((key) => requireValue(key, chunksByKey.get(key)));
+    shards.set(shardName, JSON.parse(chunks.join('')));
+  }
+  return { id: revisionId, manifest, journal: joinShards(shards, manifest.mediaDirectoryName) };
+}
+
+/**
+ * Stores `journal` copy-on-write: the shards that differ from `baseRevision` go under new keys, and one
+ * `setItem` then makes them current. An interruption at any step leaves one complete revision current.
+ */
+export async function writeRevision(
+  storage: KeyValueStorage,
+  revisionId: string,
+  journal: Journal,
+  baseRevision: Revision | undefined,
+): Promise<Revision> {
+  const manifest: Manifest = {
+    schemaVersion: SCHEMA_VERSION,
+    mediaDirectoryName: journal.mediaDirectoryName,
+    shards: {},
+  };
+  const baseShards = baseRevision && splitIntoShards(baseRevision.journal);
+  const entries: [string, string][] = [];
+  for (const [shardName, value] of splitIntoShards(journal)) {
+    const baseLocation = baseRevision?.manifest.shards[shardName];
+    if (baseLocation && baseShards?.get(shardName) === value) {
+      manifest.shards[shardName] = baseLocation;
+    } else {
+      const chunks = splitIntoChunks(JSON.stringify(value));
+      chunks.forEach((chunk, chunkIndex) => entries.push([getChunkKey(shardName, revisionId, chunkIndex), chunk]));
+      manifest.shards[shardName] = { revisionId, chunkCount: chunks.length };
+    }
+  }
+  entries.push([getManifestKey(revisionId), JSON.stringify(manifest)]);
+
+  await storage.multiSet(entries);
+  await switchCurrentRevision(storage, revisionId);
+  return { id: revisionId, manifest, journal };
+}
+
+export async function deleteUnreferencedKeys(storage: KeyValueStorage, currentRevision: Revision): Promise<void> {
+  const referencedKeys = new Set(listManifestChunkKeys(currentRevision.manifest));
+  referencedKeys.add(getManifestKey(currentRevision.id));
+  const storedKeys = await storage.getAllKeys();
+  const unreferencedKeys = storedKeys.filter((key) => isRevisionKey(key) && !referencedKeys.has(key));
+  if (unreferencedKeys.length > 0) {
+    await storage.multiRemove(unreferencedKeys);
+  }
+}
+
+async function switchCurrentRevision(storage: KeyValueStorage, revisionId: string): Promise<void> {
+  const previousRevisionId = await storage.getItem(CURRENT_REVISION_KEY);
+  try {
+    await storage.setItem(CURRENT_REVISION_KEY, revisionId);
+  } catch (error) {
+    // iOS keeps the value of a failed write in memory and would persist it with the next successful one.
+    await (previousRevisionId === null
+      ? storage.multiRemove([CURRENT_REVISION_KEY])
+      : storage.setItem(CURRENT_REVISION_KEY, previousRevisionId));
+    throw error;
+  }
+}
+
+function requireValue(key: string, value: string | null | undefined): string {
+  if (value === null || value === undefined) {
+    throw new Error(`Storage has no value for key ${key}`);
+  }
+  return value;
+}
