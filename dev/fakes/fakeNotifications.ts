@@ -1,0 +1,56 @@
+import type {
+  AlertTarget,
+  NotificationPermission,
+  Notifications,
+  ScheduledAlert,
+} from '../../src/types/adapters/notifications';
+
+export interface FakeNotifications extends Notifications {
+  permission: NotificationPermission;
+  /** The user's answer to the permission prompt. */
+  promptAnswer: NotificationPermission;
+  promptCount: number;
+  pendingAlerts: Map<string, ScheduledAlert>;
+  /** Without a subscriber, the tap is kept as the one that launched the app. */
+  tapAlert(target: AlertTarget): void;
+}
+
+export function createFakeNotifications(): FakeNotifications {
+  let tapListener: ((target: AlertTarget) => void) | undefined;
+  const launchTaps: AlertTarget[] = [];
+
+  const notifications: FakeNotifications = {
+    permission: 'granted',
+    promptAnswer: 'granted',
+    promptCount: 0,
+    pendingAlerts: new Map(),
+    getPermission: async () => notifications.permission,
+    async requestPermission() {
+      notifications.promptCount += 1;
+      notifications.permission = notifications.promptAnswer;
+      return notifications.permission;
+    },
+    listPendingAlerts: async () => [...notifications.pendingAlerts.values()],
+    async scheduleAlert(alert) {
+      notifications.pendingAlerts.set(alert.id, alert);
+    },
+    async cancelAlert(alertId) {
+      notifications.pendingAlerts.delete(alertId);
+    },
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      launchTaps.splice(0).forEach((target) => listener(target));
+      return () => {
+        tapListener = undefined;
+      };
+    },
+    tapAlert(target) {
+      if (tapListener) {
+        tapListener(target);
+      } else {
+        launchTaps.push(target);
+      }
+    },
+  };
+  return notifications;
+}
