@@ -1,0 +1,13 @@
+import { getConfig, type ExpoConfig } from 'expo/config';
+import path from 'node:path';
+
+const { exp: appConfig } = getConfig(path.resolve(__dirname, '..'), { isPublicConfig: true, skipPlugins: true });
+
+// This project only serves JavaScript. Plugins and icons belong to the native build, which uses the root project.
+const config: ExpoConfig = {
+  ...appConfig,
+  platforms: ['ios', 'android', 'web'],
+  plugins: [],
+};
+
+export default config;
