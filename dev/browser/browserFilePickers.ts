@@ -4,6 +4,7 @@ import type { FilePath } from '../../src/types/adapters/fileStore';
 import type { PhotoPicker, PickedImage } from '../../src/types/adapters/media';
 import type { DocumentPicker } from '../../src/types/adapters/system';
 import type { BrowserFileStore } from './browserFileStore';
+import { createId } from './createId';
 
 interface ExifTags {
   DateTimeOriginal?: string;
@@ -28,7 +29,7 @@ function openFileChooser(attributes: Pick<HTMLInputElement, 'accept' | 'multiple
 }
 
 async function copyToTempDirectory(files: BrowserFileStore, file: File): Promise<FilePath> {
-  const path: FilePath = `temp/picked/${crypto.randomUUID()}`;
+  const path: FilePath = `temp/picked/${createId()}`;
   await files.writeBlob(path, file);
   return path;
 }

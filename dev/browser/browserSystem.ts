@@ -1,6 +1,7 @@
 import type { LocaleSettings, System } from '../../src/types/adapters/system';
 import type { WeekdayIndex } from '../../src/types/time';
 import { browserDialogs } from './browserDialogs';
+import { createId } from './createId';
 
 /** Firefox lacks `getWeekInfo`. `firstDay` runs from 1 (Monday) to 7 (Sunday). */
 type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
@@ -17,13 +18,13 @@ function getLocaleSettings(): LocaleSettings {
 }
 
 export const browserSystem: System = {
-  createId: () => crypto.randomUUID(),
+  createId,
   getLocaleSettings,
   setAppearance(appearance) {
-    // The parent document draws the phone frame's status bar. Without a frame, `window.parent` is this window.
-    for (const { documentElement } of [document, window.parent.document]) {
-      documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
-    }
+    const colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    document.documentElement.style.setProperty('color-scheme', colorScheme);
+    // The parent document draws the phone frame's status bar.
+    window.frameElement?.ownerDocument.documentElement.style.setProperty('color-scheme', colorScheme);
   },
   setKeepAwake: async () => {},
   openAppSettings: () =>

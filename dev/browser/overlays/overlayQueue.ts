@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { createStore } from 'zustand';
 
+import { createId } from '../createId';
+
 interface Overlay {
   id: string;
   element: ReactElement;
@@ -14,7 +16,7 @@ export function presentOverlay<Result>(
   renderOverlay: (close: (result: Result) => void) => ReactElement,
 ): Promise<Result> {
   return new Promise((resolve) => {
-    const id = crypto.randomUUID();
+    const id = createId();
     const element = renderOverlay((result) => {
       overlayQueue.setState(({ overlays }) => ({ overlays: overlays.filter((overlay) => overlay.id !== id) }));
       resolve(result);

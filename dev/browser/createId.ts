@@ -1,0 +1,4 @@
+/** Returns a version 4 UUID. `crypto.randomUUID` is missing when the preview is opened over HTTP from another device. */
+export function createId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+}
