@@ -1,4 +1,3 @@
-import type { Adapters } from '../../src/types/adapters/adapters';
 import { createFakeDeviceAuthentication, type FakeDeviceAuthentication } from './fakeDeviceAuthentication';
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeFilmSource, createFakeNetworkState, type FakeFilmSource } from './fakeFilmSource';
@@ -23,6 +22,7 @@ import {
   type FakeDocumentPicker,
   type FakeSystem,
 } from './fakeSystem';
+import type { Adapters } from '../../src/types/adapters/adapters';
 
 export interface FakeAdapters extends Adapters {
   storage: FakeStorage;

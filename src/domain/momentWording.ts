@@ -1,6 +1,6 @@
+import { formatPeople } from './wording';
 import type { MomentType, Mood } from '../types/entities';
 import type { MomentDetails } from '../types/journal';
-import { formatPeople } from './wording';
 
 export const MOMENT_TYPE_LABELS: Record<MomentType, string> = {
   coffee: 'Coffee',
@@ -25,4 +25,9 @@ export const MOMENT_TYPE_TITLES: Record<MomentType, string> = {
 export function formatMomentTitle({ moment, people }: Pick<MomentDetails, 'moment' | 'people'>): string {
   const typeTitle = MOMENT_TYPE_TITLES[moment.type];
   return people.length === 0 ? typeTitle : `${typeTitle} with ${formatPeople(people)}`;
+}
+
+/** Returns the one detail that best identifies a moment in a row: its film, its place or the start of its note. */
+export function formatMomentSummary({ moment, film }: Pick<MomentDetails, 'moment' | 'film'>): string | undefined {
+  return film?.title ?? moment.placeName ?? moment.note?.split('\n', 1)[0];
 }

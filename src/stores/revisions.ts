@@ -1,5 +1,3 @@
-import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
-import { SCHEMA_VERSION, type Journal } from '../types/journal';
 import {
   CURRENT_REVISION_KEY,
   getChunkKey,
@@ -12,6 +10,8 @@ import {
   splitIntoShards,
   type Manifest,
 } from './storageFormat';
+import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
+import { SCHEMA_VERSION, type Journal } from '../types/journal';
 
 /** One stored state of the journal. */
 export interface Revision {

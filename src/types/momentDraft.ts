@@ -5,8 +5,6 @@ import type { Timestamp } from './time';
 export interface MomentDraft {
   /** Assigned when the form opens, so saving a draft twice stores one moment. */
   momentId: string;
-  /** The plan that saving completes. */
-  planId?: string;
   type?: MomentType;
   startAt: Timestamp;
   endAt?: Timestamp;

@@ -1,3 +1,4 @@
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Reel } from './entities';
@@ -12,8 +13,6 @@ export interface MomentEditParams {
   date?: CalendarDate;
   /** Initial person of a new moment. */
   personId?: string;
-  /** The plan that a new moment completes. */
-  planId?: string;
   /** Set by FilmSearch when it returns. */
   selectedFilmId?: string;
 }
@@ -50,3 +49,5 @@ export type RouteParams = {
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<RouteParams, RouteName>;
 
 export type Navigation = NativeStackNavigationProp<RouteParams>;
+
+export type NavigationRef = NavigationContainerRefWithCurrent<RouteParams>;

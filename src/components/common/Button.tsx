@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText, type TextColor } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Colors } from '../../theme/colors';
+import type { IconName } from '../../theme/icons';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: TextColor; background?: keyof Colors }> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'accent', background: 'accentTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+  text: { foreground: 'accent' },
+};
+
+interface ButtonProps {
+  label: string;
+  /** Replaces `label` for screen readers, where `label` alone is ambiguous. */
+  spokenLabel?: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  spokenLabel,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isLoading,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      label={spokenLabel ?? label}
+      onPress={onPress}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isLoading && <Icon name={icon} color={colors[foreground]} />}
+      <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={foreground} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { FannedCards, type FannedIcons } from './FannedCards';
+import { SPACING } from '../../theme/layout';
+
+interface EmptyStateProps {
+  icons: FannedIcons;
+  title: string;
+  message: string;
+  /** The main button first, then any secondary content. */
+  children?: ReactNode;
+}
+
+/** The illustration, sentence and action of an empty or error state. */
+export function EmptyState({ icons, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.emptyState}>
+      <FannedCards icons={icons} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.lg,
+  },
+  texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  actions: { minWidth: 200, maxWidth: '100%', gap: SPACING.md, marginTop: SPACING.sm },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+
+interface HeaderTextButtonProps {
+  label: string;
+  onPress: () => void;
+}
+
+export function HeaderTextButton({ label, onPress }: HeaderTextButtonProps): ReactNode {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.button}>
+      <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10 },
+});

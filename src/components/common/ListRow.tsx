@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Touchable } from './Touchable';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { IconName } from '../../theme/icons';
+import { SPACING } from '../../theme/layout';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Shown in an `IconBadge`. Use `leading` for anything else. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A row with `onPress` defaults to a chevron. It must not hold a control then. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, icon, leading, trailing, onPress }: ListRowProps): ReactNode {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {icon ? <IconBadge icon={icon} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="label" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.textMuted} />)}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+
+import { AppText } from './AppText';
+import { useTheme } from '../../contexts/ThemeContext';
+import { SPACING } from '../../theme/layout';
+
+interface ProgressPanelProps {
+  label: string;
+  /** 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressPanel({ label, fraction }: ProgressPanelProps): ReactNode {
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.panel}
+    >
+      <Bar
+        progress={fraction}
+        animated={false}
+        width={null}
+        height={8}
+        borderWidth={0}
+        color={colors.accent}
+        unfilledColor={colors.border}
+      />
+      <AppText variant="label" color="textMuted" isCentered>
+        {label} · {percent}%
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignSelf: 'stretch', gap: SPACING.sm },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type TextColor } from './AppText';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+
+interface ScreenHeaderProps {
+  title?: string;
+  titleColor?: TextColor;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{leading}</View>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
+  side: { flexGrow: 1, flexShrink: 0, flexBasis: 80, flexDirection: 'row', alignItems: 'center' },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1, fontSize: 17 },
+});

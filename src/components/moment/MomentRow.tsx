@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { DatedRow } from './DatedRow';
+import { useLocale } from '../../contexts/LocaleContext';
+import { getDayOfMonth } from '../../domain/calendar';
+import { formatMomentSummary, formatMomentTitle, MOMENT_TYPE_TITLES } from '../../domain/momentWording';
+import { getCalendarDate } from '../../domain/timestamps';
+import type { MomentDetails } from '../../types/journal';
+
+interface MomentRowProps {
+  details: MomentDetails;
+  onPress: () => void;
+}
+
+export function MomentRow({ details, onPress }: MomentRowProps): ReactNode {
+  const locale = useLocale();
+  const { type, startAt } = details.moment;
+  const date = getCalendarDate(startAt);
+  return (
+    <DatedRow
+      label={`${formatMomentTitle(details)}, ${locale.formatDate(date, 'long')}`}
+      dateCaption={locale.formatDateWithoutYear(date, 'month')}
+      dayOfMonth={getDayOfMonth(date)}
+      types={[type]}
+      title={MOMENT_TYPE_TITLES[type]}
+      subtitle={formatMomentSummary(details)}
+      photo={details.photos[0]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+import type { DateFormatter } from '../domain/dateFormatter';
+import type { LocaleSettings } from '../types/adapters/system';
+
+export type Locale = LocaleSettings & DateFormatter;
+
+export const LocaleContext = createContext<Locale | undefined>(undefined);
+
+export function useLocale(): Locale {
+  return useRequiredContext(LocaleContext, 'LocaleContext');
+}

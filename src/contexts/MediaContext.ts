@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+import type { Photo } from '../types/entities';
+
+export interface Media {
+  /** Returns the URI of a path that a record stores, such as `Photo.localUri`. */
+  getMediaUri(mediaPath: string): string;
+  /** Rejects when the photo's own file is missing or unreadable. */
+  rebuildThumbnail(photo: Photo): Promise<void>;
+}
+
+export const MediaContext = createContext<Media | undefined>(undefined);
+
+export function useMedia(): Media {
+  return useRequiredContext(MediaContext, 'MediaContext');
+}

@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+
+import { useDependencies } from '../contexts/DependenciesContext';
+import { describeFailure } from '../services/failureMessage';
+
+/**
+ * Wraps `action` for a control: a call while it runs is ignored, and a rejection becomes a dialog
+ * titled `failureTitle`. Returns the wrapped function, which never rejects, and whether it is running.
+ */
+export function useAsyncAction<Arguments extends unknown[]>(
+  failureTitle: string,
+  action: (...actionArguments: Arguments) => Promise<unknown>,
+): [(...actionArguments: Arguments) => Promise<void>, boolean] {
+  const dependencies = useDependencies();
+  const [isRunning, setIsRunning] = useState(false);
+  // State alone would admit a second tap that arrives before the next render.
+  const isRunningRef = useRef(false);
+
+  async function runAction(...actionArguments: Arguments): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      void dependencies.dialogs.showMessage({ title: failureTitle, message: describeFailure(dependencies, error) });
+    }
+    isRunningRef.current = false;
+    setIsRunning(false);
+  }
+
+  return [runAction, isRunning];
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../components/common/Screen';
+
+export function FilmSearchScreen(): ReactNode {
+  return <Screen title="FilmSearch" exitButton="back" />;
+}

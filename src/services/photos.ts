@@ -1,0 +1,49 @@
+import type { Dependencies } from './dependencies';
+import { deleteMediaFiles, getMediaFilePath } from './mediaFiles';
+import { parseTakenAt } from '../domain/exif';
+import { buildMediaPath, getThumbnailMediaPath } from '../domain/mediaPaths';
+import type { PickedImage } from '../types/adapters/media';
+import type { Photo } from '../types/entities';
+
+const PHOTO_ENCODING = { maxSideLength: 2048, quality: 0.82 };
+const THUMBNAIL_ENCODING = { maxSideLength: 480, quality: 0.75 };
+
+/** Re-encodes `image` into the media directory, which drops its GPS data, and deletes the picker's copy. */
+export async function importPhoto(dependencies: Dependencies, image: PickedImage, momentId: string): Promise<Photo> {
+  const { files, imageResizer, system } = dependencies;
+  const id = system.createId();
+  const localUri = buildMediaPath('photos', id);
+  try {
+    const targetPath = getMediaFilePath(dependencies, localUri);
+    const { width, height } = await imageResizer.resizeToJpeg({
+      sourcePath: image.path,
+      targetPath,
+      ...PHOTO_ENCODING,
+    });
+    await writeThumbnail(dependencies, { localUri });
+    return { id, momentId, localUri, width, height, takenAt: parseTakenAt(image) };
+  } catch (error) {
+    await deletePhotoFiles(dependencies, [{ localUri }]);
+    throw error;
+  } finally {
+    await files.deleteFile(image.path);
+  }
+}
+
+export async function writeThumbnail(dependencies: Dependencies, photo: Pick<Photo, 'localUri'>): Promise<void> {
+  await dependencies.imageResizer.resizeToJpeg({
+    sourcePath: getMediaFilePath(dependencies, photo.localUri),
+    targetPath: getMediaFilePath(dependencies, getThumbnailMediaPath(photo)),
+    ...THUMBNAIL_ENCODING,
+  });
+}
+
+export function deletePhotoFiles(
+  dependencies: Dependencies,
+  photos: readonly Pick<Photo, 'localUri'>[],
+): Promise<void> {
+  return deleteMediaFiles(
+    dependencies,
+    photos.flatMap((photo) => [photo.localUri, getThumbnailMediaPath(photo)]),
+  );
+}
