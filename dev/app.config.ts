@@ -7,6 +7,9 @@ const { exp: appConfig } = getConfig(path.resolve(__dirname, '..'), { isPublicCo
 const config: ExpoConfig = {
   ...appConfig,
   platforms: ['ios', 'android', 'web'],
+  ios: { bundleIdentifier: appConfig.ios?.bundleIdentifier },
+  android: { package: appConfig.android?.package },
+  web: { favicon: '../assets/icon.png' },
   plugins: [],
 };
 

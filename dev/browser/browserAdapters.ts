@@ -1,6 +1,5 @@
 import type { Adapters } from '../../src/types/adapters/adapters';
 import { createFakeFilmSource, createFakeNetworkState } from '../fakes/fakeFilmSource';
-import { createFakeViewCapture } from '../fakes/fakeMedia';
 import { browserContactPicker } from './browserContactPicker';
 import { browserDeviceAuthentication } from './browserDeviceAuthentication';
 import { browserDialogs } from './browserDialogs';
@@ -13,6 +12,7 @@ import { createBrowserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
 import { browserSystem } from './browserSystem';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
+import { createBrowserViewCapture } from './browserViewCapture';
 import { devSettingsStore } from './devSettingsStore';
 import { BrowserDateTimePicker } from './overlays/BrowserDateTimePicker';
 
@@ -36,7 +36,7 @@ export async function loadBrowserAdapters(): Promise<Adapters> {
     contactPicker: browserContactPicker,
     notifications: browserNotifications,
     sharing: createBrowserSharing(files),
-    viewCapture: createFakeViewCapture(files),
+    viewCapture: createBrowserViewCapture(files),
     reelEncoder: createBrowserReelEncoder(files),
     deviceAuthentication: browserDeviceAuthentication,
     network: createFakeNetworkState(filmSource),
