@@ -1,10 +1,11 @@
 // Generates the native projects in a temporary directory, and checks every setting that privacy depends on.
-import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { findExistingFiles, generateNativeProjects, listAndroidLibraryDirectories } from './nativeProject';
 

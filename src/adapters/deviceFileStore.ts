@@ -2,6 +2,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 // Only the legacy API lists, inspects and deletes off the JavaScript thread. A journal can hold 60,000 files.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { copyFromUri, moveFromUri, prepareTargetFile, resolveUri } from './fileLocations';
 import type {
   DirectoryPath,
   FileInfo,
@@ -10,7 +11,6 @@ import type {
   RandomAccessReader,
   SequentialWriter,
 } from '../types/adapters/fileStore';
-import { copyFromUri, moveFromUri, prepareTargetFile, resolveUri } from './fileLocations';
 
 /** Bounds both the synchronous work per task and the backlog on the queue that all Expo modules share. */
 const LISTING_BATCH_SIZE = 64;
