@@ -10,7 +10,7 @@ import seasonalMoments from './seasonalMoments.json';
 
 /** Seasonal entries stop this long before today, which leaves a run of empty weeks before the recent entries. */
 const SEASONAL_END_DAY_OFFSET = -52;
-/** Seasonal entries start after the earliest relative entry, so that its anniversary is the next one. */
+/** Seasonal entries start after the earliest relative entry, whose date sets an upcoming friendship anniversary. */
 const SEASONAL_START_DAY_OFFSET = -1060;
 
 const entrySchema = z.object({
