@@ -1,5 +1,6 @@
-import { getConfig, type ExpoConfig } from 'expo/config';
 import path from 'node:path';
+
+import { getConfig, type ExpoConfig } from 'expo/config';
 
 const { exp: appConfig } = getConfig(path.resolve(__dirname, '..'), { isPublicConfig: true, skipPlugins: true });
 

@@ -27,7 +27,7 @@ export function DevPanel({ onRestart }: DevPanelProps): ReactElement {
     <aside className="dev-panel" aria-label="Dev panel">
       <div>
         <h1>Fondly preview</h1>
-        <p>The phone app on a simulated device. Changes stay in this browser.</p>
+        <p>A simulated phone. Changes stay in this browser.</p>
       </div>
       <section>
         <h2>Journal</h2>

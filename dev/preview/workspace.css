@@ -114,6 +114,7 @@
 
 .dev-panel select {
   width: 140px;
+  border-right: 8px solid transparent;
 }
 
 .dev-panel button:hover {

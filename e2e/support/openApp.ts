@@ -9,7 +9,7 @@ interface OpenAppOptions extends Partial<DevSettings> {
   now?: string;
 }
 
-/** Resets the journal and resolves when the first screen is interactive. `page.reload()` then restarts the app. */
+/** Resets the journal and resolves when the first screen is visible. `page.reload()` then restarts the app. */
 export async function openApp(page: Page, { journal, now, ...devSettings }: OpenAppOptions): Promise<void> {
   if (now) {
     await page.clock.install({ time: now });
@@ -19,5 +19,5 @@ export async function openApp(page: Page, { journal, now, ...devSettings }: Open
     json: JSON.stringify(devSettings),
   });
   await page.goto(`/?journal=${journal}`);
-  await page.getByRole('button').first().waitFor();
+  await page.getByRole('heading').first().waitFor();
 }

@@ -1,4 +1,4 @@
-import { addMonths, eachDayOfInterval, endOfMonth, setMonth, setYear, startOfMonth } from 'date-fns';
+import { addMonths, addYears, eachDayOfInterval, endOfMonth, setMonth, startOfMonth } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import {
@@ -49,7 +49,7 @@ export function CalendarInput({ value, locale, onChange }: CalendarInputProps): 
           min={MIN_YEAR}
           max={MAX_YEAR}
           formatOption={String}
-          onChange={(year) => selectDay(setYear(selectedDay, year))}
+          onChange={(year) => selectDay(addYears(selectedDay, year - selectedDay.getFullYear()))}
         />
         <button aria-label="Previous month" onClick={() => selectDay(addMonths(selectedDay, -1))}>
           ‹
