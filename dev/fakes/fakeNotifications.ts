@@ -11,6 +11,8 @@ export interface FakeNotifications extends Notifications {
   promptAnswer: NotificationPermission;
   promptCount: number;
   pendingAlerts: Map<string, ScheduledAlert>;
+  /** Removes and returns the pending alerts whose time has come. */
+  deliverDueAlerts(): ScheduledAlert[];
   /** Without a subscriber, the tap is kept as the one that launched the app. */
   tapAlert(target: AlertTarget): void;
 }
@@ -43,6 +45,11 @@ export function createFakeNotifications(): FakeNotifications {
       return () => {
         tapListener = undefined;
       };
+    },
+    deliverDueAlerts() {
+      const dueAlerts = [...notifications.pendingAlerts.values()].filter((alert) => alert.fireAtMs <= Date.now());
+      dueAlerts.forEach((alert) => notifications.pendingAlerts.delete(alert.id));
+      return dueAlerts;
     },
     tapAlert(target) {
       if (tapListener) {

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useNow } from '../../contexts/ClockContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { formatEventDate, formatEventDetail, formatEventTitle } from '../../domain/eventWording';
+import { getPlanStatus } from '../../domain/plans';
+import { formatPeople, joinDetails } from '../../domain/wording';
+import type { IconName } from '../../theme/icons';
+import { SPACING } from '../../theme/layout';
+import type { CalendarEvent } from '../../types/calendarEvent';
+import type { Person } from '../../types/entities';
+import { AppText } from '../common/AppText';
+import { IconBadge } from '../common/IconBadge';
+import { Touchable } from '../common/Touchable';
+import { AvatarStack } from './AvatarStack';
+
+/** Below this window width, in units of the text size, the avatars would crowd out the text. */
+const MIN_WIDTH_FOR_AVATARS = 360;
+
+const EVENT_ICONS: Record<CalendarEvent['kind'], IconName> = {
+  plan: 'time-outline',
+  reminder: 'notifications-outline',
+  birthday: 'gift-outline',
+  anniversary: 'heart-outline',
+};
+
+interface EventRowProps {
+  event: CalendarEvent;
+  /** The people in `event`. */
+  people: readonly Person[];
+  isDateHidden?: boolean;
+  onPress: () => void;
+}
+
+export function EventRow({ event, people, isDateHidden, onPress }: EventRowProps): ReactNode {
+  const { colors } = useTheme();
+  const locale = useLocale();
+  const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
+  const isUnanswered = event.kind === 'plan' && getPlanStatus(event.plan, now) === 'unanswered';
+  const title = formatEventTitle(event);
+  const dateText = isDateHidden ? undefined : formatEventDate(event.date, locale, now);
+  const detail = formatEventDetail(event, locale);
+  const subtitle = isUnanswered ? joinDetails(dateText ?? detail, 'Did this happen?') : joinDetails(dateText, detail);
+  const spokenPeople = event.kind === 'plan' && people.length > 0 && `with ${formatPeople(people)}`;
+  return (
+    <Touchable label={[title, subtitle, spokenPeople].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      {isUnanswered ? (
+        <IconBadge icon="help" colorPair={{ foreground: colors.onAccent, tint: colors.accent }} />
+      ) : (
+        <IconBadge icon={EVENT_ICONS[event.kind]} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== '' && (
+          <AppText variant={isUnanswered ? 'labelStrong' : 'label'} color={isUnanswered ? 'accent' : 'textMuted'}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {people.length > 0 && width / fontScale >= MIN_WIDTH_FOR_AVATARS && <AvatarStack people={people} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import type { AlertSummary } from '../../domain/alertWording';
+import { ALERT_OFFSET_LABELS } from '../../domain/eventWording';
+import type { Plan } from '../../types/entities';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+
+interface PlanOptionsProps {
+  plan: Plan;
+  isUpcoming: boolean;
+  alertSummary: AlertSummary;
+  onReschedule: () => void;
+  onCancel: () => void;
+}
+
+/** The alert, the repeat and the secondary actions of a scheduled plan. */
+export function PlanOptions({ plan, isUpcoming, alertSummary, onReschedule, onCancel }: PlanOptionsProps): ReactNode {
+  const cancelTitle = plan.repeatYearly ? 'Skip this one' : 'Cancel plan';
+  return (
+    <RowGroup>
+      {isUpcoming && (
+        <ListRow
+          icon={alertSummary.isScheduled ? 'notifications-outline' : 'notifications-off-outline'}
+          title={ALERT_OFFSET_LABELS[plan.alertOffsetMin]}
+          subtitle={alertSummary.text}
+        />
+      )}
+      {plan.repeatYearly && <ListRow icon="repeat" title="Repeats yearly" />}
+      <ListRow icon="calendar-outline" title="Reschedule" onPress={onReschedule} />
+      <ListRow icon="close-circle-outline" title={isUpcoming ? cancelTitle : 'It didn’t happen'} onPress={onCancel} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+import { useNow } from '../contexts/ClockContext';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useLocale } from '../contexts/LocaleContext';
+import { summarizePlanAlert, summarizeReminderAlert, type AlertSummary } from '../domain/alertWording';
+import {
+  createPlanDraft,
+  findPlanDraft,
+  toPlan,
+  toReminder,
+  validatePlanDraft,
+  type PlanDraft,
+} from '../domain/planDraft';
+import { deleteAfterConfirmation, savePlanDraft } from '../services/plans';
+import { playSuccessHaptic } from '../theme/haptics';
+import type { RouteParams } from '../types/navigation';
+import { useAsyncAction } from './useAsyncAction';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useJournal } from './useJournal';
+
+interface PlanForm {
+  draft: PlanDraft;
+  isNew: boolean;
+  isSaving: boolean;
+  titleError: string | undefined;
+  alertSummary: AlertSummary;
+  updateDraft: (changes: Partial<PlanDraft>) => void;
+  submitDraft: () => void;
+  deleteRecord: () => void;
+}
+
+/** The state of the plan and reminder form. It closes the screen after a save or a deletion. */
+export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
+  const dependencies = useDependencies();
+  const navigation = useNavigation();
+  const journal = useJournal();
+  const locale = useLocale();
+  const now = useNow();
+  const [initialDraft] = useState(
+    () =>
+      findPlanDraft(journal, params.kind, params.id) ?? createPlanDraft(dependencies.system.createId(), params, now),
+  );
+
+  const formik = useFormik({ initialValues: initialDraft, validate: validatePlanDraft, onSubmit: saveDraft });
+  const draft = formik.values;
+  const allowExit = useDiscardGuard(formik.dirty);
+
+  function closeForm(): void {
+    allowExit();
+    navigation.goBack();
+  }
+
+  async function saveDraft(validDraft: PlanDraft): Promise<void> {
+    await savePlanDraft(dependencies, validDraft);
+    playSuccessHaptic();
+    closeForm();
+  }
+
+  const [submitDraft, isSaving] = useAsyncAction(`Couldn’t save this ${draft.kind}`, formik.submitForm);
+
+  const [deleteRecord] = useAsyncAction(`Couldn’t delete this ${draft.kind}`, async () => {
+    if (await deleteAfterConfirmation(dependencies, draft.kind, draft.id)) {
+      closeForm();
+    }
+  });
+
+  return {
+    draft,
+    isNew: initialDraft.id !== params.id,
+    isSaving,
+    titleError: formik.submitCount > 0 ? formik.errors.title : undefined,
+    alertSummary:
+      draft.kind === 'plan'
+        ? summarizePlanAlert(journal, toPlan(draft), locale, now)
+        : summarizeReminderAlert(journal, toReminder(draft), locale, now),
+    // Formik resolves an updater against the values of the latest render, which an async caller may not have.
+    updateDraft: (changes) => formik.setValues((values) => ({ ...values, ...changes })),
+    submitDraft,
+    deleteRecord,
+  };
+}

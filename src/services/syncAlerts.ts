@@ -1,0 +1,48 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { buildAlertSchedule } from '../domain/alertSchedule';
+import { findById } from '../domain/records';
+import type { NotificationPermission, ScheduledAlert } from '../types/adapters/notifications';
+import type { Dependencies } from './dependencies';
+
+/** Without the exact alarm permission, Android can deliver an alert this late. */
+const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
+
+interface AlertSyncResult {
+  permission: NotificationPermission;
+  /** The alerts that the journal calls for. They are scheduled only with permission. */
+  expectedAlerts: ScheduledAlert[];
+}
+
+/**
+ * Reconciles the system's pending list with the journal, by id and by text. Never prompts for permission.
+ * An alert that the system rejects does not block the others, and the next call tries it again.
+ */
+export async function syncAlerts({ notifications, journalStore }: Dependencies): Promise<AlertSyncResult> {
+  const permission = await notifications.getPermission();
+  const pendingAlerts = await notifications.listPendingAlerts();
+  const now = new Date();
+  const expectedAlerts = buildAlertSchedule(journalStore.getState().journal, now);
+
+  // Cancelling comes first, so the pending list never exceeds the system's limit.
+  const obsoleteAlerts = pendingAlerts.filter(
+    (alert) => !includesAlert(expectedAlerts, alert) && !isAwaitingDelivery(alert, now),
+  );
+  await Promise.allSettled(obsoleteAlerts.map((alert) => notifications.cancelAlert(alert.id)));
+
+  if (permission === 'granted') {
+    const missingAlerts = expectedAlerts.filter((alert) => !includesAlert(pendingAlerts, alert));
+    await Promise.allSettled(missingAlerts.map((alert) => notifications.scheduleAlert(alert)));
+  }
+  return { permission, expectedAlerts };
+}
+
+function includesAlert(alerts: readonly ScheduledAlert[], { id, title, body }: ScheduledAlert): boolean {
+  const alert = findById(alerts, id);
+  return alert?.title === title && alert.body === body;
+}
+
+function isAwaitingDelivery({ fireAtMs }: ScheduledAlert, now: Date): boolean {
+  const delayMs = now.getTime() - fireAtMs;
+  return delayMs >= 0 && delayMs < MAX_DELIVERY_DELAY_MS;
+}
