@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const AppLockContext = createContext(false);
 
-/** While it is `true`, open no screen or modal: the system would present it above the lock screen. */
+/** Whether the lock screen hides the app. Open no `Modal` meanwhile: Android would show it above the lock screen. */
 export function useIsAppLocked(): boolean {
   return useContext(AppLockContext);
 }

@@ -1,7 +1,79 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ActionBar } from '../components/common/ActionBar';
+import { Button } from '../components/common/Button';
+import { FieldError } from '../components/common/FieldError';
 import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { SearchField } from '../components/common/SearchField';
+import { TextField } from '../components/common/TextField';
+import { FilmSearchContent } from '../components/film/FilmSearchContent';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useFilmSearch } from '../hooks/useFilmSearch';
+import { storeSearchResult, storeTypedFilm } from '../services/films';
+import { playSelectionHaptic } from '../theme/haptics';
+import { SPACING } from '../theme/layout';
+import type { FilmSearchResult } from '../types/adapters/filmSource';
+import { titleSchema } from '../types/fieldSchemas';
+import type { ScreenProps } from '../types/navigation';
 
-export function FilmSearchScreen(): ReactNode {
-  return <Screen title="FilmSearch" exitButton="back" />;
+/** One input serves as both the search query and the manually entered title. */
+export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): ReactNode {
+  const dependencies = useDependencies();
+  const [text, setText] = useState('');
+  const [selectedResultId, setSelectedResultId] = useState<string>();
+  const [searchState, retrySearch] = useFilmSearch(text);
+  const titleValidation = titleSchema.safeParse(text);
+  const titleError = text.trim() === '' ? undefined : titleValidation.error?.issues[0]?.message;
+
+  const [attachFilm, isSaving] = useAsyncAction('Couldn’t add this film', async (result?: FilmSearchResult) => {
+    setSelectedResultId(result?.id);
+    playSelectionHaptic();
+    const film = await (result ? storeSearchResult(dependencies, result) : storeTypedFilm(dependencies, text));
+    // The user can close this screen while the poster downloads.
+    if (navigation.isFocused()) {
+      navigation.popTo('MomentEdit', { selectedFilmId: film.id }, { merge: true });
+    }
+  });
+
+  const inputProps = { value: text, onChangeText: setText, autoFocus: true, autoCapitalize: 'words' } as const;
+  const buttonProps = { isDisabled: !titleValidation.success, onPress: () => attachFilm() };
+
+  if (!dependencies.filmSource) {
+    return (
+      <Screen title="Add film" exitButton="close">
+        <ScrollContent>
+          <TextField label="Film title" placeholder="What did you watch?" error={titleError} {...inputProps} />
+        </ScrollContent>
+        <ActionBar>
+          <Button label="Use this title" {...buttonProps} />
+        </ActionBar>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Find film" exitButton="close">
+      <View style={styles.searchBar}>
+        <SearchField label="Film title" {...inputProps} />
+        <FieldError message={titleError} />
+      </View>
+      <ScrollContent>
+        <FilmSearchContent
+          state={searchState}
+          savingResultId={isSaving ? selectedResultId : undefined}
+          onSelect={attachFilm}
+          onRetry={retrySearch}
+        />
+      </ScrollContent>
+      <ActionBar>
+        <Button label="Use title as typed" icon="create-outline" variant="secondary" {...buttonProps} />
+      </ActionBar>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  searchBar: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+});

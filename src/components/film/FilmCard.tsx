@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FilmSummary } from './FilmSummary';
 import { useMedia } from '../../contexts/MediaContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS } from '../../theme/layout';
 import type { Film } from '../../types/entities';
+import { FilmSummary } from './FilmSummary';
 
 /** An inset panel, for use inside a `Card`. */
 export function FilmCard({ film }: { film: Film }): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FilmCard } from './FilmCard';
 import { useTheme } from '../../contexts/ThemeContext';
 import { SPACING } from '../../theme/layout';
 import type { Film } from '../../types/entities';
@@ -10,6 +9,7 @@ import { Card } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
+import { FilmCard } from './FilmCard';
 
 interface FilmFieldProps {
   film: Film | undefined;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FilmPoster } from './FilmPoster';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
+import { FilmPoster } from './FilmPoster';
 
 interface FilmSummaryProps {
   title: string;
