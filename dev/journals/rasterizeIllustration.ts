@@ -1,5 +1,7 @@
 /// <reference types="expo/types/metro-require" />
 
+import { encodeImage } from '../browser/encodeImage';
+
 const JPEG_QUALITY = 0.9;
 
 const illustrationAssets = require.context('./illustrations', true, /\.svg$/);
@@ -11,8 +13,7 @@ export async function rasterizeIllustration(illustrationPath: string, maxSidePx:
   await image.decode();
 
   const scale = Math.min(1, maxSidePx / Math.max(image.width, image.height));
-  const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale));
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+  const jpeg = await encodeImage(image, size, { type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await jpeg.arrayBuffer());
 }

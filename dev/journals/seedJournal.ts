@@ -1,3 +1,4 @@
+import { listMediaPaths } from '../../src/domain/backup/backupDocument';
 import { getThumbnailMediaPath, resolveMediaPath } from '../../src/domain/mediaPaths';
 import { listPhotos } from '../../src/domain/momentQueries';
 import { createDependencies } from '../../src/services/dependencies';
@@ -34,12 +35,9 @@ export async function seedJournal(adapters: Adapters, name: JournalName): Promis
 
 /** Rasterises each illustration once for each size, and writes it to every path at which `journal` expects it. */
 async function writeMediaFiles(files: FileStore, journal: Journal): Promise<void> {
-  const photoPaths = new Set(listPhotos(journal.months).map((photo) => photo.localUri));
-  const mediaPaths = [
-    ...photoPaths,
-    ...journal.people.flatMap((person) => person.photoUri ?? []),
-    ...journal.films.flatMap((film) => film.posterLocalUri ?? []),
-  ];
+  const photos = listPhotos(journal.months);
+  const photoPaths = new Set(photos.map((photo) => photo.localUri));
+  const mediaPaths = listMediaPaths({ ...journal, photos });
 
   async function writeCopies(targetPaths: string[], bytes: Uint8Array): Promise<void> {
     await Promise.all(targetPaths.map((mediaPath) => files.writeFile(resolveMediaPath(journal, mediaPath), bytes)));
