@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../../contexts/LocaleContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
+import type { MomentPhoto } from '../../domain/photoSelection';
+import { getCalendarDate } from '../../domain/timestamps';
+import { RADIUS, SPACING } from '../../theme/layout';
+import { Icon } from '../common/Icon';
+import { PhotoThumbnail } from '../common/PhotoThumbnail';
+import { ScreenList } from '../common/ScreenList';
+import { Touchable } from '../common/Touchable';
+
+const COLUMN_COUNT = 3;
+const CELL_PADDING = 2;
+
+export interface PhotoSelection {
+  photos: readonly MomentPhoto[];
+  /** In the order of `photos`. */
+  selectedPhotos: readonly MomentPhoto[];
+  /** Whether the user has changed the preselection. */
+  isEdited: boolean;
+  togglePhoto: (photoId: string) => void;
+  clearSelection: () => void;
+  resetSelection: () => void;
+}
+
+interface SelectablePhotoGridProps {
+  selection: PhotoSelection;
+  header: ReactElement;
+}
+
+export function SelectablePhotoGrid({ selection, header }: SelectablePhotoGridProps): ReactNode {
+  const { photos, selectedPhotos, togglePhoto } = selection;
+  const selectedIds = selectedPhotos.map(({ photo }) => photo.id);
+  return (
+    <ScreenList
+      data={photos}
+      extraData={selectedIds}
+      numColumns={COLUMN_COUNT}
+      horizontalPadding={SPACING.gutter - CELL_PADDING}
+      keyboardDismissMode="on-drag"
+      keyExtractor={({ photo }) => photo.id}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      renderItem={({ item }) => (
+        <PhotoCell
+          {...item}
+          isSelected={selectedIds.includes(item.photo.id)}
+          onPress={() => togglePhoto(item.photo.id)}
+        />
+      )}
+    />
+  );
+}
+
+interface PhotoCellProps extends MomentPhoto {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PhotoCell({ moment, photo, isSelected, onPress }: PhotoCellProps): ReactNode {
+  const { colors } = useTheme();
+  const dateText = useLocale().formatDate(getCalendarDate(moment.startAt), 'longMonthDay');
+  const label = `${MOMENT_TYPE_TITLES[moment.type]}, ${dateText}, photo ${moment.photoIds.indexOf(photo.id) + 1}`;
+  const indicatorStyle = { borderColor: colors.onMedia, backgroundColor: isSelected ? colors.accent : colors.scrim };
+  return (
+    <Touchable role="checkbox" label={label} aria-checked={isSelected} onPress={onPress} style={styles.cell}>
+      <PhotoThumbnail photo={photo} style={[styles.thumbnail, !isSelected && styles.unselected]} />
+      <View style={[styles.indicator, indicatorStyle]}>
+        {isSelected && <Icon name="checkmark" size={16} color={colors.onAccent} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  thumbnail: { aspectRatio: 1, borderRadius: RADIUS.small },
+  unselected: { opacity: 0.7 },
+  indicator: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+  },
+});

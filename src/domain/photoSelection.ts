@@ -1,0 +1,75 @@
+import type { Moment, Person, Photo } from '../types/entities';
+import type { MonthShards } from '../types/journal';
+import { getYear } from './calendar';
+import { listMomentPhotos } from './momentQueries';
+import { isArchived } from './people';
+
+// Rules that reels and story posters share.
+
+const JANUARY_INDEX = 0;
+
+export interface MomentPhoto {
+  moment: Moment;
+  photo: Photo;
+}
+
+export interface YearCount {
+  year: number;
+  count: number;
+}
+
+/** Keeps the order of `moments`, and of the photos within each one. */
+export function listPhotosOfMoments(months: MonthShards, moments: readonly Moment[]): MomentPhoto[] {
+  return moments.flatMap((moment) => listMomentPhotos(months, moment).map((photo) => ({ moment, photo })));
+}
+
+/** Drops the moments that include an archived person other than `subjectPersonId`. */
+export function excludeArchivedMoments(
+  moments: readonly Moment[],
+  people: readonly Person[],
+  subjectPersonId: string | undefined,
+): Moment[] {
+  const excludedIds = new Set(people.filter(isArchived).map((person) => person.id));
+  return moments.filter((moment) => moment.personIds.every((id) => id === subjectPersonId || !excludedIds.has(id)));
+}
+
+/** Returns up to `maxCount` photo ids. No moment gives a second photo before every moment has given its first. */
+export function samplePhotoIds(moments: readonly Moment[], maxCount: number): string[] {
+  const sampledIds: string[] = [];
+  for (let photoIndex = 0; sampledIds.length < maxCount; photoIndex += 1) {
+    const candidateIds = moments.flatMap((moment) => moment.photoIds[photoIndex] ?? []);
+    if (candidateIds.length === 0) {
+      break;
+    }
+    sampledIds.push(...sampleEvenly(candidateIds, maxCount - sampledIds.length));
+  }
+  return sampledIds;
+}
+
+/** Returns up to `maxCount` evenly spaced items. Two or more include the first and the last. */
+function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+  const stride = (items.length - 1) / Math.max(1, maxCount - 1);
+  const indices = new Set(Array.from({ length: maxCount }, (_, sampleIndex) => Math.round(sampleIndex * stride)));
+  return items.filter((_, index) => indices.has(index));
+}
+
+/** Sums `getCount` per year and omits years with a sum of 0. `moments` and the result are newest first. */
+export function countByYear(moments: readonly Moment[], getCount: (moment: Moment) => number): YearCount[] {
+  const countsByYear = new Map<number, number>();
+  for (const moment of moments) {
+    const year = getYear(moment.startAt);
+    countsByYear.set(year, (countsByYear.get(year) ?? 0) + getCount(moment));
+  }
+  return [...countsByYear].map(([year, count]) => ({ year, count })).filter(({ count }) => count > 0);
+}
+
+/** Returns the latest year with at least `minCount`. In January, the previous year wins when its count is higher. */
+export function chooseDefaultYear(yearCounts: readonly YearCount[], minCount: number, now: Date): number {
+  const [latest, previous] = yearCounts.filter(({ count }) => count >= minCount);
+  if (!latest) {
+    return yearCounts[0]?.year ?? now.getFullYear();
+  }
+  const isPreviousYearPreferred =
+    now.getMonth() === JANUARY_INDEX && previous?.year === now.getFullYear() - 1 && previous.count > latest.count;
+  return isPreviousYearPreferred ? previous.year : latest.year;
+}

@@ -1,0 +1,126 @@
+import { MOMENT_TYPES, type Moment, type MomentType, type Person } from '../types/entities';
+import type { MomentDetails, MonthShards } from '../types/journal';
+import { getYear } from './calendar';
+import type { DateFormatter } from './dateFormatter';
+import { listMomentsWithPerson } from './momentQueries';
+import { formatMomentTitle } from './momentWording';
+import { getCalendarDate, hasStarted } from './timestamps';
+import { getShortName, joinDetails } from './wording';
+
+export const MAX_POSTER_PHOTO_COUNT = 4;
+
+const MONTHS_PER_YEAR = 12;
+const TYPE_STATISTIC_COUNT = 2;
+
+/** `other` and `solo` have no countable noun, so they count only towards the total. */
+const TYPE_NOUNS: Partial<Record<MomentType, string>> = {
+  coffee: 'coffee',
+  dinner: 'dinner',
+  trip: 'trip',
+  game_night: 'game night',
+  movie_night: 'movie night',
+};
+
+interface PosterHeading {
+  /** The small line above the title. */
+  overline: string;
+  title: string;
+  /** The name under which the poster is saved. */
+  recordTitle: string;
+}
+
+export interface MomentPosterContent extends PosterHeading {
+  kind: 'moment';
+  momentType: MomentType;
+  placeName: string | undefined;
+  filmTitle: string | undefined;
+  note: string | undefined;
+}
+
+export interface PosterStatistic {
+  count: number;
+  label: string;
+}
+
+export interface PosterMonth {
+  label: string;
+  /** The most frequent type, or `undefined` for a month without moments. */
+  momentType: MomentType | undefined;
+}
+
+interface YearPosterContent extends PosterHeading {
+  kind: 'year';
+  statistics: PosterStatistic[];
+  months: PosterMonth[];
+}
+
+/** All the text that a poster can show. The poster receives no record, so it cannot show a private note. */
+export type PosterContent = MomentPosterContent | YearPosterContent;
+
+export function buildMomentPoster(
+  details: MomentDetails,
+  isNoteShown: boolean,
+  formatter: DateFormatter,
+): MomentPosterContent {
+  const { moment, film } = details;
+  const title = formatMomentTitle(details);
+  return {
+    kind: 'moment',
+    overline: formatter.formatDateWithYear(getCalendarDate(moment.startAt), 'longMonthDay'),
+    title,
+    recordTitle: title,
+    momentType: moment.type,
+    placeName: moment.placeName,
+    filmTitle: film?.title,
+    note: isNoteShown ? moment.note?.trim().replace(/\s+/g, ' ') : undefined,
+  };
+}
+
+/** Returns the started moments that include `personId`, newest first. */
+export function listPosterMoments(months: MonthShards, personId: string, now: Date): Moment[] {
+  return listMomentsWithPerson(months, personId).filter((moment) => hasStarted(moment, now));
+}
+
+/** `moments` is newest first, and the result oldest first. */
+export function filterYearMoments(moments: readonly Moment[], year: number): Moment[] {
+  return moments.filter((moment) => getYear(moment.startAt) === year).reverse();
+}
+
+/** `moments` are those shared with `person` in `year`. */
+export function buildYearPoster(
+  person: Person,
+  year: number,
+  moments: readonly Moment[],
+  formatter: DateFormatter,
+): YearPosterContent {
+  const title = `${getShortName(person)} & me`;
+  const typeStatistics = rankMomentTypes(moments).flatMap(({ type, count }) => {
+    const noun = TYPE_NOUNS[type];
+    return noun ? buildStatistic(count, noun) : [];
+  });
+  return {
+    kind: 'year',
+    overline: joinDetails('Our year', String(year)),
+    title,
+    recordTitle: joinDetails(title, String(year)),
+    statistics: [buildStatistic(moments.length, 'moment'), ...typeStatistics.slice(0, TYPE_STATISTIC_COUNT)],
+    months: Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
+      const monthKey = `${year}-${String(monthIndex + 1).padStart(2, '0')}`;
+      return {
+        label: formatter.formatDateWithoutYear(`${monthKey}-01`, 'month'),
+        momentType: rankMomentTypes(moments.filter((moment) => moment.startAt.startsWith(monthKey)))[0]?.type,
+      };
+    }),
+  };
+}
+
+/** Returns the types that occur in `moments`, most frequent first. */
+function rankMomentTypes(moments: readonly Moment[]): { type: MomentType; count: number }[] {
+  return MOMENT_TYPES.map((type) => ({ type, count: moments.filter((moment) => moment.type === type).length }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
+}
+
+function buildStatistic(count: number, noun: string): PosterStatistic {
+  return { count, label: count === 1 ? noun : `${noun}s` };
+}
