@@ -1,5 +1,6 @@
 import { createStore, delMany, entries as listEntries, set } from 'idb-keyval';
 
+import { sumByteCounts } from '../../src/domain/byteCounts';
 import type { DirectoryPath, FileInfo, FilePath, FileStore } from '../../src/types/adapters/fileStore';
 import { assertStorageWritable, getAvailableByteCount } from './storageQuota';
 
@@ -79,6 +80,7 @@ export async function loadBrowserFileStore(): Promise<BrowserFileStore> {
     getUri: (path) => (storedFiles.has(path) ? getObjectUrl(getBlob(path)) : `data:,${encodeURIComponent(path)}`),
     getFileInfo: async (path) => (storedFiles.has(path) ? describeFile(path) : undefined),
     listFiles: async (directoryPath) => listPaths(directoryPath).map(describeFile),
+    getDirectoryByteCount: async (directoryPath) => sumByteCounts(listPaths(directoryPath).map(describeFile)),
     readText: async (path) => getBlob(path).text(),
     writeFile: (path, content) => writeBlob(path, createBlob(content)),
     copyFile: async (sourcePath, targetPath) => writeBlob(targetPath, getBlob(sourcePath)),

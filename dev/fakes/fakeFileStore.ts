@@ -1,3 +1,4 @@
+import { sumByteCounts } from '../../src/domain/byteCounts';
 import type { DirectoryPath, FileInfo, FilePath, FileStore } from '../../src/types/adapters/fileStore';
 
 interface FakeFile {
@@ -51,6 +52,7 @@ export function createFakeFileStore(): FakeFileStore {
     getAvailableByteCount: () => files.availableByteCount,
     getFileInfo: async (path) => (entries.has(path) ? describeFile(path) : undefined),
     listFiles: async (directoryPath) => listPaths(directoryPath).map(describeFile),
+    getDirectoryByteCount: async (directoryPath) => sumByteCounts(listPaths(directoryPath).map(describeFile)),
     readText: async (path) => new TextDecoder().decode(requireFile(path).bytes),
     writeFile: async (path, content) =>
       storeBytes(path, typeof content === 'string' ? new TextEncoder().encode(content) : content),

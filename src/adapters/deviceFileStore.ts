@@ -2,7 +2,6 @@ import { File, FileMode, Paths } from 'expo-file-system';
 // Only the legacy API lists, inspects and deletes off the JavaScript thread. A journal can hold 60,000 files.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { copyFromUri, moveFromUri, prepareTargetFile, resolveUri } from './fileLocations';
 import type {
   DirectoryPath,
   FileInfo,
@@ -11,6 +10,7 @@ import type {
   RandomAccessReader,
   SequentialWriter,
 } from '../types/adapters/fileStore';
+import { copyFromUri, moveFromUri, prepareTargetFile, resolveUri } from './fileLocations';
 
 /** Bounds both the synchronous work per task and the backlog on the queue that all Expo modules share. */
 const LISTING_BATCH_SIZE = 64;
@@ -49,6 +49,11 @@ async function listFiles(directoryPath: DirectoryPath): Promise<FileInfo[]> {
   return filesByEntry.flat();
 }
 
+async function getDirectoryByteCount(directoryPath: DirectoryPath): Promise<number> {
+  const info = await getInfoAsync(resolveUri(directoryPath));
+  return info.exists ? info.size : 0;
+}
+
 async function deleteFile(path: FilePath): Promise<void> {
   // `deleteAsync` would delete a directory recursively.
   if (!isDirectory(path)) {
@@ -85,6 +90,7 @@ export function createDeviceFileStore(): FileStore {
     getUri: resolveUri,
     getFileInfo,
     listFiles,
+    getDirectoryByteCount,
     getAvailableByteCount: () => Paths.availableDiskSpace,
     readText: async (path) => new File(resolveUri(path)).text(),
     writeFile: async (path, content) => prepareTargetFile(path).write(content),

@@ -32,6 +32,8 @@ export interface FileStore {
   getFileInfo(path: FilePath): Promise<FileInfo | undefined>;
   /** Lists files recursively. A missing directory has none. */
   listFiles(directoryPath: DirectoryPath): Promise<FileInfo[]>;
+  /** Totals the files recursively, much faster than `listFiles`. A missing directory has 0 bytes. */
+  getDirectoryByteCount(directoryPath: DirectoryPath): Promise<number>;
   getAvailableByteCount(): number;
   readText(path: FilePath): Promise<string>;
   /** Writes a string as UTF-8. */

@@ -1,0 +1,83 @@
+import type { Person, Photo } from '../../types/entities';
+import type { Journal, MomentDetails } from '../../types/journal';
+import type { Birthday, MonthKey, Timestamp } from '../../types/time';
+import { getDateInYear, getYear } from '../calendar';
+import type { DateFormatter } from '../dateFormatter';
+import { getMomentDetails } from '../momentQueries';
+import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../momentWording';
+import { getCalendarDate, getClockTime } from '../timestamps';
+import { joinDetails } from '../wording';
+import { escapeHtml, renderPage, renderParagraph } from './htmlLayout';
+
+const INDEX_FILE_NAME = 'index.html';
+const LEAP_YEAR = 2000;
+
+interface HtmlPage {
+  fileName: string;
+  html: string;
+}
+
+/** Returns an index page that lists the people, and one page for each year that has moments. */
+export function buildHtmlPages(journal: Journal, formatter: DateFormatter): HtmlPage[] {
+  const monthKeys = Object.keys(journal.months).sort();
+  const years = [...new Set(monthKeys.map(getYear))];
+  const yearLinks = years.map((year) => `<a href="${year}.html">${year}</a>`);
+  const navigation = `<nav><a href="${INDEX_FILE_NAME}">People</a>${yearLinks.join('')}</nav>`;
+
+  const people = journal.people.map((person) => renderPerson(person, formatter));
+  const indexHtml = renderPage('Your journal', [navigation, '<h2>People</h2>', ...people].join('\n'));
+  const yearPages = years.map((year) => {
+    const months = monthKeys
+      .filter((monthKey) => getYear(monthKey) === year)
+      .map((monthKey) => renderMonth(journal, monthKey, formatter));
+    return { fileName: `${year}.html`, html: renderPage(String(year), [navigation, ...months].join('\n')) };
+  });
+  return [{ fileName: INDEX_FILE_NAME, html: indexHtml }, ...yearPages];
+}
+
+function renderPerson({ name, nickname, birthday, notes }: Person, formatter: DateFormatter): string {
+  return renderArticle(name, [
+    renderParagraph('details', joinDetails(nickname, birthday && `Birthday: ${formatBirthday(birthday, formatter)}`)),
+    renderParagraph('note', notes),
+  ]);
+}
+
+function renderMonth(journal: Journal, monthKey: MonthKey, formatter: DateFormatter): string {
+  const monthName = formatter.formatDateWithoutYear(`${monthKey}-01`, 'longMonth');
+  const moments = [...(journal.months[monthKey]?.moments ?? [])].reverse();
+  const articles = moments.map((moment) => renderMoment(getMomentDetails(journal, moment), formatter));
+  return [`<h2>${escapeHtml(monthName)}</h2>`, ...articles].join('\n');
+}
+
+function renderMoment({ moment, people, photos, film }: MomentDetails, formatter: DateFormatter): string {
+  const { type, startAt, endAt, placeName, mood, note } = moment;
+  const period = (endAt ? [startAt, endAt] : [startAt]).map((time) => formatTimestamp(time, formatter)).join(' – ');
+  const names = people.map((person) => person.name).join(', ');
+  return renderArticle(joinDetails(MOMENT_TYPE_TITLES[type], placeName), [
+    renderParagraph('details', joinDetails(period, mood && `Mood: ${MOOD_LABELS[mood]}`)),
+    renderParagraph('details', names && `With ${names}`),
+    renderParagraph('details', film && joinDetails(`Film: ${film.title}`, film.year?.toString())),
+    renderParagraph('note', note),
+    photos.length > 0 ? `<div class="photos">${photos.map(renderPhoto).join('')}</div>` : '',
+  ]);
+}
+
+function renderPhoto(photo: Photo, photoIndex: number): string {
+  const url = escapeHtml(photo.localUri);
+  return `<a href="${url}"><img src="${url}" alt="Photo ${photoIndex + 1}" loading="lazy"></a>`;
+}
+
+function renderArticle(title: string, partsHtml: readonly string[]): string {
+  return `<article><h3 dir="auto">${escapeHtml(title)}</h3>${partsHtml.join('')}</article>`;
+}
+
+function formatTimestamp(timestamp: Timestamp, formatter: DateFormatter): string {
+  const date = formatter.formatDateWithoutYear(getCalendarDate(timestamp), 'long');
+  return `${date}, ${formatter.formatTime(getClockTime(timestamp))}`;
+}
+
+function formatBirthday(birthday: Birthday, formatter: DateFormatter): string {
+  return birthday.startsWith('--')
+    ? formatter.formatDateWithoutYear(getDateInYear(birthday, LEAP_YEAR), 'longMonthDay')
+    : formatter.formatDateWithYear(birthday, 'longMonthDay');
+}
