@@ -12,7 +12,14 @@ const ES_MODULE_PACKAGES = [
 function buildTransformConfig(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
-    transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], plugins: ['@babel/plugin-transform-dynamic-import'], caller },
+      ],
+    },
+    // zip.js exports its subpaths only under the `import` condition.
+    moduleNameMapper: { '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }

@@ -1,7 +1,7 @@
-import { getYear } from './calendar';
-import { getMonthKey } from './timestamps';
 import type { LocaleSettings } from '../types/adapters/system';
 import type { CalendarDate, ClockTime } from '../types/time';
+import { getYear } from './calendar';
+import { getMonthKey } from './timestamps';
 
 /** The examples are for en-US. */
 const DATE_STYLES = {

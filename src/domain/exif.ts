@@ -1,7 +1,7 @@
-import { toTimestamp } from './timestamps';
 import type { PickedImage } from '../types/adapters/media';
 import { timestampSchema } from '../types/fieldSchemas';
 import type { Timestamp } from '../types/time';
+import { toTimestamp } from './timestamps';
 
 /** Returns `undefined` for a missing or invalid date. A date without an offset is read in the device's zone. */
 export function parseTakenAt({ exifDateTime = '', exifUtcOffset }: Omit<PickedImage, 'path'>): Timestamp | undefined {

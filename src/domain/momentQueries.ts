@@ -1,9 +1,9 @@
-import { memoizeByReference } from './memoize';
-import { findById, findByIds } from './records';
-import { getCalendarDate, getMonthKey } from './timestamps';
 import type { Moment, Photo } from '../types/entities';
 import type { Journal, MomentDetails, MonthShard, MonthShards } from '../types/journal';
 import type { CalendarDate } from '../types/time';
+import { memoizeByReference } from './memoize';
+import { findById, findByIds } from './records';
+import { getCalendarDate, getMonthKey } from './timestamps';
 
 /** Orders by the day and clock time as entered, so the moments of one day are adjacent in any time zone. */
 export function compareNewestFirst(first: Moment, second: Moment): number {

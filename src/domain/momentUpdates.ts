@@ -1,8 +1,8 @@
+import type { Moment, Photo } from '../types/entities';
+import type { Journal, MonthShards } from '../types/journal';
 import { compareNewestFirst, findMoment } from './momentQueries';
 import { removeRecord, updateRecords } from './records';
 import { getMonthKey } from './timestamps';
-import type { Moment, Photo } from '../types/entities';
-import type { Journal, MonthShards } from '../types/journal';
 
 /** Adds `moment`, or replaces the moment with its id. `photos` replaces all of that moment's photo records. */
 export function upsertMoment(journal: Journal, moment: Moment, photos: readonly Photo[]): Journal {

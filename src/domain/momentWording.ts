@@ -1,6 +1,8 @@
-import { formatPeople } from './wording';
-import type { MomentType, Mood } from '../types/entities';
+import type { Moment, MomentType, Mood } from '../types/entities';
 import type { MomentDetails } from '../types/journal';
+import type { DateFormatter } from './dateFormatter';
+import { getCalendarDate, getClockTime } from './timestamps';
+import { formatCount, formatPeople, joinDetails } from './wording';
 
 export const MOMENT_TYPE_LABELS: Record<MomentType, string> = {
   coffee: 'Coffee',
@@ -30,4 +32,30 @@ export function formatMomentTitle({ moment, people }: Pick<MomentDetails, 'momen
 /** Returns the one detail that best identifies a moment in a row: its film, its place or the start of its note. */
 export function formatMomentSummary({ moment, film }: Pick<MomentDetails, 'moment' | 'film'>): string | undefined {
   return film?.title ?? moment.placeName ?? moment.note?.split('\n', 1)[0];
+}
+
+/** Returns the two lines of a Timeline row: who was there or else what it was, then a detail or the count. */
+export function formatDaySummary(moments: readonly MomentDetails[]): { title: string; subtitle: string | undefined } {
+  const people = [...new Set(moments.flatMap((details) => details.people))];
+  const typeTitles = [...new Set(moments.map(({ moment }) => MOMENT_TYPE_TITLES[moment.type]))];
+  const [firstMoment] = moments;
+  return {
+    title: people.length > 0 ? formatPeople(people) : typeTitles.join(', '),
+    subtitle:
+      firstMoment && moments.length === 1 ? formatMomentSummary(firstMoment) : formatCount(moments.length, 'moment'),
+  };
+}
+
+/** Returns "Saturday, January 9 · 7:30 PM – 10:00 PM". An end on another day includes its date. */
+export function formatMomentPeriod({ startAt, endAt }: Moment, formatter: DateFormatter): string {
+  const startDate = getCalendarDate(startAt);
+  const startTime = formatter.formatTime(getClockTime(startAt));
+  if (endAt === undefined) {
+    return joinDetails(formatter.formatDate(startDate, 'long'), startTime);
+  }
+  const endDate = getCalendarDate(endAt);
+  const endTime = formatter.formatTime(getClockTime(endAt));
+  return startDate === endDate
+    ? joinDetails(formatter.formatDate(startDate, 'long'), `${startTime} – ${endTime}`)
+    : `${formatter.formatDate(startDate, 'short')}, ${startTime} – ${formatter.formatDate(endDate, 'short')}, ${endTime}`;
 }

@@ -1,10 +1,10 @@
+import { personSchema, type Person } from '../types/entities';
+import type { Journal } from '../types/journal';
 import { memoizeByReference } from './memoize';
 import { listMoments } from './momentQueries';
 import { findById } from './records';
 import { foldText } from './textMatching';
 import { toTimestamp } from './timestamps';
-import { personSchema, type Person } from '../types/entities';
-import type { Journal } from '../types/journal';
 
 const getSearchText = memoizeByReference((person: Person) => foldText(`${person.name} ${person.nickname ?? ''}`));
 

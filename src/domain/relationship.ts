@@ -1,7 +1,7 @@
-import { getDateInYear, getNextYearlyDate, getYear, toCalendarDate } from './calendar';
-import { getCalendarDate, hasStarted } from './timestamps';
 import type { Moment } from '../types/entities';
 import type { CalendarDate } from '../types/time';
+import { getDateInYear, getNextYearlyDate, getYear, toCalendarDate } from './calendar';
+import { getCalendarDate, hasStarted } from './timestamps';
 
 // In this file, `moments` are the moments shared with one person, sorted newest first.
 

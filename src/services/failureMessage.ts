@@ -1,5 +1,5 @@
-import type { Dependencies } from './dependencies';
 import { DisplayableError } from '../types/errors';
+import type { Dependencies } from './dependencies';
 
 const LOW_STORAGE_BYTE_COUNT = 50_000_000;
 

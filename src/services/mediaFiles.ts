@@ -1,6 +1,6 @@
-import type { Dependencies } from './dependencies';
 import { resolveMediaPath } from '../domain/mediaPaths';
 import type { FilePath } from '../types/adapters/fileStore';
+import type { Dependencies } from './dependencies';
 
 /** Returns the location of `mediaPath` in the current journal's media directory. */
 export function getMediaFilePath({ journalStore }: Dependencies, mediaPath: string): FilePath {

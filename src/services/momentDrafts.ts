@@ -1,5 +1,5 @@
-import type { Dependencies } from './dependencies';
 import type { MomentDraft } from '../types/momentDraft';
+import type { Dependencies } from './dependencies';
 
 // Storage holds one draft at most: that of the open moment form, or of the form that was open when the app was killed.
 const DRAFT_KEY = 'momentDraft';

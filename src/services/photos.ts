@@ -1,15 +1,44 @@
-import type { Dependencies } from './dependencies';
-import { deleteMediaFiles, getMediaFilePath } from './mediaFiles';
 import { parseTakenAt } from '../domain/exif';
 import { buildMediaPath, getThumbnailMediaPath } from '../domain/mediaPaths';
+import { formatCount } from '../domain/wording';
 import type { PickedImage } from '../types/adapters/media';
 import type { Photo } from '../types/entities';
+import { DisplayableError } from '../types/errors';
+import type { Dependencies } from './dependencies';
+import { describeFailure } from './failureMessage';
+import { deleteMediaFiles, getMediaFilePath } from './mediaFiles';
 
 const PHOTO_ENCODING = { maxSideLength: 2048, quality: 0.82 };
 const THUMBNAIL_ENCODING = { maxSideLength: 480, quality: 0.75 };
 
+/**
+ * Imports `images` one at a time, because each is decoded at full size. `onProgress` receives the photos
+ * imported so far. An image that fails does not stop the others; the promise then rejects at the end.
+ */
+export async function importPhotos(
+  dependencies: Dependencies,
+  images: readonly PickedImage[],
+  momentId: string,
+  onProgress: (importedPhotos: readonly Photo[]) => void,
+): Promise<void> {
+  const photos: Photo[] = [];
+  const errors: unknown[] = [];
+  for (const image of images) {
+    try {
+      photos.push(await importPhoto(dependencies, image, momentId));
+      onProgress([...photos]);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    const reason = describeFailure(dependencies, errors[0], 'The file may be damaged, or not a photo.');
+    throw new DisplayableError(`${formatCount(errors.length, 'photo')} couldn’t be copied. ${reason}`);
+  }
+}
+
 /** Re-encodes `image` into the media directory, which drops its GPS data, and deletes the picker's copy. */
-export async function importPhoto(dependencies: Dependencies, image: PickedImage, momentId: string): Promise<Photo> {
+async function importPhoto(dependencies: Dependencies, image: PickedImage, momentId: string): Promise<Photo> {
   const { files, imageResizer, system } = dependencies;
   const id = system.createId();
   const localUri = buildMediaPath('photos', id);

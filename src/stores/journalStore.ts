@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { EMPTY_JOURNAL } from '../domain/journal';
+import { createTaskQueue } from '../domain/taskQueue';
+import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
+import type { Journal } from '../types/journal';
 import {
   deleteUnreferencedKeys,
   NewerSchemaVersionError,
@@ -7,10 +11,6 @@ import {
   writeRevision,
   type Revision,
 } from './revisions';
-import { EMPTY_JOURNAL } from '../domain/journal';
-import { createTaskQueue } from '../domain/taskQueue';
-import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
-import type { Journal } from '../types/journal';
 
 export type LoadFailure = 'unreadable' | 'missing' | 'newerVersion';
 

@@ -1,3 +1,5 @@
+import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
+import { SCHEMA_VERSION, type Journal } from '../types/journal';
 import {
   CURRENT_REVISION_KEY,
   getChunkKey,
@@ -10,8 +12,6 @@ import {
   splitIntoShards,
   type Manifest,
 } from './storageFormat';
-import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
-import { SCHEMA_VERSION, type Journal } from '../types/journal';
 
 /** One stored state of the journal. */
 export interface Revision {
@@ -58,7 +58,9 @@ export async function writeRevision(
     mediaDirectoryName: journal.mediaDirectoryName,
     shards: {},
   };
-  const baseShards = baseRevision && splitIntoShards(baseRevision.journal);
+  const storedRevisionId = await storage.getItem(CURRENT_REVISION_KEY);
+  // Storage can reset itself while the app runs. No shard of `baseRevision` is reusable then.
+  const baseShards = baseRevision?.id === storedRevisionId ? splitIntoShards(baseRevision.journal) : undefined;
   const entries: [string, string][] = [];
   for (const [shardName, value] of splitIntoShards(journal)) {
     const baseLocation = baseRevision?.manifest.shards[shardName];
@@ -73,7 +75,7 @@ export async function writeRevision(
   entries.push([getManifestKey(revisionId), JSON.stringify(manifest)]);
 
   await storage.multiSet(entries);
-  await switchCurrentRevision(storage, revisionId);
+  await switchCurrentRevision(storage, storedRevisionId, revisionId);
   return { id: revisionId, manifest, journal };
 }
 
@@ -87,8 +89,11 @@ export async function deleteUnreferencedKeys(storage: KeyValueStorage, currentRe
   }
 }
 
-async function switchCurrentRevision(storage: KeyValueStorage, revisionId: string): Promise<void> {
-  const previousRevisionId = await storage.getItem(CURRENT_REVISION_KEY);
+async function switchCurrentRevision(
+  storage: KeyValueStorage,
+  previousRevisionId: string | null,
+  revisionId: string,
+): Promise<void> {
   try {
     await storage.setItem(CURRENT_REVISION_KEY, revisionId);
   } catch (error) {

@@ -1,6 +1,14 @@
 import * as z from 'zod';
 
 import {
+  MAX_MOMENT_NOTE_LENGTH,
+  MAX_MOMENT_PHOTO_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_PERSON_NOTES_LENGTH,
+  MAX_PLACE_NAME_LENGTH,
+  MAX_REEL_PHOTO_COUNT,
+} from '../constants/limits';
+import {
   birthdaySchema,
   buildTextSchema,
   calendarDateSchema,
@@ -10,14 +18,6 @@ import {
   timestampSchema,
   titleSchema,
 } from './fieldSchemas';
-import {
-  MAX_MOMENT_NOTE_LENGTH,
-  MAX_MOMENT_PHOTO_COUNT,
-  MAX_NAME_LENGTH,
-  MAX_PERSON_NOTES_LENGTH,
-  MAX_PLACE_NAME_LENGTH,
-  MAX_REEL_PHOTO_COUNT,
-} from '../constants/limits';
 
 // Each schema gives an entity its type, its form validation and its import validation.
 // Custom messages are shown beside form fields.

@@ -2,6 +2,7 @@ import type { NavigationContainerRefWithCurrent } from '@react-navigation/native
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Reel } from './entities';
+import type { MomentDraft } from './momentDraft';
 import type { CalendarDate } from './time';
 
 export type HubRouteName = 'Timeline' | 'People' | 'Reels' | 'Profile';
@@ -13,6 +14,8 @@ export interface MomentEditParams {
   date?: CalendarDate;
   /** Initial person of a new moment. */
   personId?: string;
+  /** The draft of the form that was open when the app was killed. */
+  restoredDraft?: MomentDraft;
   /** Set by FilmSearch when it returns. */
   selectedFilmId?: string;
 }
