@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { AppLockGate } from './AppLockGate';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { DependenciesContext, useDependencies } from './contexts/DependenciesContext';
@@ -61,7 +62,9 @@ function AppContent(): ReactNode {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ErrorBoundary>{status === 'ready' ? <AppNavigator /> : <RecoveryScreen />}</ErrorBoundary>
+      <AppLockGate>
+        <ErrorBoundary>{status === 'ready' ? <AppNavigator /> : <RecoveryScreen />}</ErrorBoundary>
+      </AppLockGate>
     </>
   );
 }

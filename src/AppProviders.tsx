@@ -1,3 +1,4 @@
+import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,7 +48,14 @@ function useSelectedTheme(): Theme {
   }, [system, appearance]);
 
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
-  return colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  // The root view shows between screens during a transition.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return theme;
 }
 
 function useDeviceLocale(currentYear: number): Locale {

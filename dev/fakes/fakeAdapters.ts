@@ -1,3 +1,4 @@
+import type { Adapters } from '../../src/types/adapters/adapters';
 import { createFakeDeviceAuthentication, type FakeDeviceAuthentication } from './fakeDeviceAuthentication';
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeFilmSource, createFakeNetworkState, type FakeFilmSource } from './fakeFilmSource';
@@ -22,7 +23,6 @@ import {
   type FakeDocumentPicker,
   type FakeSystem,
 } from './fakeSystem';
-import type { Adapters } from '../../src/types/adapters/adapters';
 
 export interface FakeAdapters extends Adapters {
   storage: FakeStorage;

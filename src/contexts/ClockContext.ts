@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { CalendarDate } from '../types/time';
+import { useRequiredContext } from './useRequiredContext';
 
 export const NowContext = createContext<Date | undefined>(undefined);
 export const TodayContext = createContext<CalendarDate | undefined>(undefined);

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { Dependencies } from '../services/dependencies';
+import { useRequiredContext } from './useRequiredContext';
 
 export const DependenciesContext = createContext<Dependencies | undefined>(undefined);
 

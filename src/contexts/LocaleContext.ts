@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { DateFormatter } from '../domain/dateFormatter';
 import type { LocaleSettings } from '../types/adapters/system';
+import { useRequiredContext } from './useRequiredContext';
 
 export type Locale = LocaleSettings & DateFormatter;
 

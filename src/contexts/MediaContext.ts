@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { Photo } from '../types/entities';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface Media {
   /** Returns the URI of a path that a record stores, such as `Photo.localUri`. */

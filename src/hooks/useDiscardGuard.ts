@@ -7,7 +7,7 @@ import { useDependencies } from '../contexts/DependenciesContext';
  * Asks before a form with changes closes, whether by a button, a swipe or Android's back button.
  * Returns a function that switches the question off; call it after a save, before navigating.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const { dialogs } = useDependencies();
   const isExitAllowedRef = useRef(false);
@@ -23,7 +23,10 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   }
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isExitAllowedRef.current || (await confirmDiscard())) {
+    if (isExitAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { useAppStateChange } from './useAppStateChange';
 import { useDependencies } from '../contexts/DependenciesContext';
 import type { LocaleSettings } from '../types/adapters/system';
+import { useAppStateChange } from './useAppStateChange';
 
 /** Reads the settings again on resume, because Android does not restart the app when they change. */
 export function useLocaleSettings(): LocaleSettings {

@@ -1,9 +1,9 @@
-import { useAsyncAction } from './useAsyncAction';
-import { useJournal } from './useJournal';
 import type { PeopleSelection } from '../components/person/PeopleField';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { createPerson, listRecentPeople } from '../domain/people';
 import { toggleId } from '../domain/records';
+import { useAsyncAction } from './useAsyncAction';
+import { useJournal } from './useJournal';
 
 const RECENT_PERSON_COUNT = 5;
 

@@ -1,14 +1,26 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { RootStack } from './RootStack';
+import { AlertPermissionContext } from '../contexts/AlertPermissionContext';
+import { useIsAppLocked } from '../contexts/AppLockContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAlertSync } from '../hooks/useAlertSync';
 import type { RouteParams } from '../types/navigation';
+import { RootStack } from './RootStack';
+import { useDraftRestoration } from './useDraftRestoration';
+import { useIsInterruptible } from './useIsInterruptible';
+import { useNotificationRouting } from './useNotificationRouting';
 
 /** Mounted once the journal has loaded. */
 export function AppNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
+  const isLocked = useIsAppLocked();
+  useDraftRestoration(navigationRef, isReady && !isLocked);
+  useNotificationRouting(navigationRef);
+  const alertPermission = useAlertSync(useIsInterruptible(navigationRef));
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -16,8 +28,10 @@ export function AppNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <RootStack />
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={() => setIsReady(true)}>
+      <AlertPermissionContext value={alertPermission}>
+        <RootStack />
+      </AlertPermissionContext>
     </NavigationContainer>
   );
 }

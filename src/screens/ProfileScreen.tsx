@@ -1,13 +1,65 @@
 import type { ReactNode } from 'react';
 
 import { HubBar } from '../components/common/HubBar';
+import { ListRow } from '../components/common/ListRow';
+import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { Section } from '../components/common/Section';
+import { StatisticsCard } from '../components/common/StatisticsCard';
+import { SwitchRow } from '../components/common/SwitchRow';
+import { NotificationSettings } from '../components/plan/NotificationSettings';
+import { AppearanceRow } from '../components/settings/AppearanceRow';
+import { listMoments, listPhotos } from '../domain/momentQueries';
+import { useAppLockSetting } from '../hooks/useAppLockSetting';
+import { useJournal } from '../hooks/useJournal';
+import { useNotificationSettings } from '../hooks/useNotificationSettings';
+import { useSettings } from '../hooks/useSettings';
+import type { ScreenProps } from '../types/navigation';
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+  const { months, people } = useJournal();
+  const [settings, saveSettings] = useSettings();
+  const notificationSettings = useNotificationSettings();
+  const [isAppLockEnabled, setAppLockEnabled] = useAppLockSetting();
+  const statistics = [
+    { label: 'Moments', count: listMoments(months).length },
+    { label: 'People', count: people.length },
+    { label: 'Photos', count: listPhotos(months).length },
+  ];
+
   return (
     <Screen title="Profile">
-      <ScrollContent>{null}</ScrollContent>
+      <ScrollContent>
+        <StatisticsCard statistics={statistics} />
+        <RowGroup>
+          <ListRow
+            icon="sparkles-outline"
+            title="Year in review"
+            subtitle="Your days, people and places"
+            onPress={() => navigation.navigate('YearInReview')}
+          />
+        </RowGroup>
+        <NotificationSettings {...notificationSettings} />
+        <Section title="App">
+          <RowGroup>
+            <SwitchRow
+              title="App lock"
+              subtitle="Face, fingerprint or passcode"
+              icon="lock-closed-outline"
+              value={isAppLockEnabled}
+              onChange={setAppLockEnabled}
+            />
+            <AppearanceRow value={settings.appearance} onChange={(appearance) => saveSettings({ appearance })} />
+          </RowGroup>
+        </Section>
+        <Section title="About">
+          <RowGroup>
+            <ListRow icon="shield-checkmark-outline" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+            <ListRow icon="film-outline" title="Film database" onPress={() => navigation.navigate('Attribution')} />
+          </RowGroup>
+        </Section>
+      </ScrollContent>
       <HubBar />
     </Screen>
   );

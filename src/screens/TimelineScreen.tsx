@@ -1,14 +1,86 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HubBar } from '../components/common/HubBar';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
+import { ScreenList } from '../components/common/ScreenList';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { EventSection } from '../components/plan/EventSection';
+import { ADD_BUTTON_SIZE, AddMomentButton } from '../components/timeline/AddMomentButton';
+import { EmptyTimeline } from '../components/timeline/EmptyTimeline';
+import { JumpToDayButton } from '../components/timeline/JumpToDayButton';
+import { TimelineWeek } from '../components/timeline/TimelineWeek';
+import { useToday } from '../contexts/ClockContext';
+import { useLocale } from '../contexts/LocaleContext';
+import { listMonthShards } from '../domain/momentQueries';
+import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../domain/timeline';
+import { useUpcomingEvents } from '../hooks/useEventSections';
+import { useJournal } from '../hooks/useJournal';
+import { SPACING } from '../theme/layout';
+import type { ScreenProps } from '../types/navigation';
+import type { CalendarDate } from '../types/time';
 
-export function TimelineScreen(): ReactNode {
+export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNode {
+  const journal = useJournal();
+  const today = useToday();
+  const { weekStartsOn } = useLocale();
+  const upcomingEvents = useUpcomingEvents();
+  const hasMoments = listMonthShards(journal.months).length > 0;
+  const weekStarts = listTimelineWeeks(journal.months, today, weekStartsOn);
+
+  const openDay = (date: CalendarDate): void => navigation.navigate('Day', { date });
+  const addMoment = (): void => navigation.navigate('MomentEdit', {});
+
+  function renderWeek({ item: weekStart, index }: { item: CalendarDate; index: number }): ReactElement {
+    const olderWeekStart = weekStarts[index + 1];
+    return (
+      <TimelineWeek
+        weekStart={weekStart}
+        days={listTimelineDays(journal, weekStart, today)}
+        emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
+        onOpenDay={openDay}
+      />
+    );
+  }
+
   return (
-    <Screen title="Timeline">
-      <ScrollContent>{null}</ScrollContent>
+    <Screen
+      title="Timeline"
+      hasArtwork
+      leading={
+        hasMoments && <IconButton icon="search-outline" label="Search" onPress={() => navigation.navigate('Search')} />
+      }
+      trailing={<JumpToDayButton onPick={openDay} />}
+    >
+      {hasMoments ? (
+        <View style={styles.body}>
+          <ScreenList
+            data={weekStarts}
+            keyExtractor={(weekStart) => weekStart}
+            renderItem={renderWeek}
+            ListHeaderComponent={
+              <View style={styles.listHeader}>
+                <EventSection {...upcomingEvents} />
+              </View>
+            }
+            ListFooterComponent={<View style={styles.addButtonClearance} />}
+          />
+          <AddMomentButton onPress={addMoment} />
+        </View>
+      ) : (
+        <ScrollContent>
+          {upcomingEvents.events.length > 0 && <EventSection {...upcomingEvents} />}
+          <EmptyTimeline onAddMoment={addMoment} onImportBackup={() => navigation.navigate('BackupImport')} />
+        </ScrollContent>
+      )}
       <HubBar />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  addButtonClearance: { height: ADD_BUTTON_SIZE },
+});

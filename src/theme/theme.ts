@@ -1,3 +1,4 @@
+import type { MomentType } from '../types/entities';
 import { DARK_ARTWORK_COLORS, LIGHT_ARTWORK_COLORS, type ArtworkColors } from './artworkColors';
 import {
   DARK_COLORS,
@@ -7,7 +8,6 @@ import {
   type ColorPair,
   type Colors,
 } from './colors';
-import type { MomentType } from '../types/entities';
 
 export interface Theme {
   isDark: boolean;

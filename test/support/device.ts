@@ -1,9 +1,9 @@
-import { buildJournal, type JournalContent } from './builders';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { resolveMediaPath } from '../../src/domain/mediaPaths';
 import { listPhotos } from '../../src/domain/momentQueries';
 import { createDependencies, type Dependencies } from '../../src/services/dependencies';
 import type { Journal } from '../../src/types/journal';
+import { buildJournal, type JournalContent } from './builders';
 
 export type TestDependencies = FakeAdapters & Pick<Dependencies, 'journalStore'>;
 

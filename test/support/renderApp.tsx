@@ -2,12 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState, TextInput, View, type AppStateStatus } from 'react-native';
 
-import type { JournalContent } from './builders';
-import { createDevice } from './device';
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { App } from '../../src/App';
 import type { VideoPlayerProps } from '../../src/types/adapters/media';
 import type { DateTimePickerProps } from '../../src/types/adapters/system';
+import type { JournalContent } from './builders';
+import { createDevice } from './device';
 
 /** Long enough for the promises and animation frames that follow an interaction. */
 const SETTLE_DURATION_MS = 50;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { MediaImage } from './MediaImage';
 import { useTheme } from '../../contexts/ThemeContext';
 import { MOMENT_TYPES, type Person } from '../../types/entities';
+import { AppText } from './AppText';
+import { MediaImage } from './MediaImage';
 
 interface AvatarProps {
   person: Pick<Person, 'id' | 'name' | 'photoUri'>;

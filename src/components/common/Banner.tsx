@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface BannerProps {
   icon: IconName;

@@ -3,10 +3,11 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeaderTextButton } from './HeaderTextButton';
-import { ScreenHeader } from './ScreenHeader';
+import { useIsAppLocked } from '../../contexts/AppLockContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { HeaderTextButton } from './HeaderTextButton';
+import { ScreenHeader } from './ScreenHeader';
 
 interface BottomSheetProps {
   title: string;
@@ -22,6 +23,8 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children }: BottomSheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // On Android the sheet is its own window, which can draw a frame before the lock screen does.
+  const isAppLocked = useIsAppLocked();
   const sizeStyle = isFullHeight ? styles.fullHeight : { paddingBottom: insets.bottom + SPACING.lg };
   return (
     <Modal
@@ -32,7 +35,11 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fullHeight, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={isAppLocked}
+        style={[styles.fullHeight, isAppLocked && styles.hidden, { backgroundColor: colors.scrim }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -54,5 +61,6 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
 
 const styles = StyleSheet.create({
   fullHeight: { flex: 1 },
+  hidden: { opacity: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
 });

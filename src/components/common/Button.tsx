@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText, type TextColor } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Colors } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { AppText, type TextColor } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 

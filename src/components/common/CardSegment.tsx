@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from './Divider';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { Divider } from './Divider';
 
 interface CardSegmentProps {
   isFirst: boolean;

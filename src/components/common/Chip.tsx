@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Chip } from './Chip';
 import { useToday } from '../../contexts/ClockContext';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import type { CalendarDate, ClockTime } from '../../types/time';
+import { Chip } from './Chip';
 
 interface DateTimeChipProps {
   mode: 'date' | 'time';

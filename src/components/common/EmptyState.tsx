@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { FannedCards, type FannedIcons } from './FannedCards';
-import { SPACING } from '../../theme/layout';
 
 interface EmptyStateProps {
   icons: FannedIcons;

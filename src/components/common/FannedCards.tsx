@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Card } from './Card';
-import { Icon } from './Icon';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorPair } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { Card } from './Card';
+import { Icon } from './Icon';
 
 /** Left, centre and right. */
 export type FannedIcons = readonly [IconName, IconName, IconName];

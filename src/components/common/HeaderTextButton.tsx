@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface HeaderTextButtonProps {
   label: string;

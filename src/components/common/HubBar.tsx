@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { HubRouteName, Navigation } from '../../types/navigation';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 const HUB_BUTTONS: { routeName: HubRouteName; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'Timeline', icon: 'calendar-clear-outline', selectedIcon: 'calendar-clear' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorPair } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
+import { Icon } from './Icon';
 
 interface IconBadgeProps {
   icon: IconName;

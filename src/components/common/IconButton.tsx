@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/layout';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
 
 interface ListHeadingProps {
   title: string;

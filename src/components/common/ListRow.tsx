@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import type { IconName } from '../../theme/icons';
+import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
-import { useTheme } from '../../contexts/ThemeContext';
-import type { IconName } from '../../theme/icons';
-import { SPACING } from '../../theme/layout';
 
 interface ListRowProps {
   title: string;

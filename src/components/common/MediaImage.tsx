@@ -2,9 +2,9 @@ import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from './Icon';
 import { useMedia } from '../../contexts/MediaContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { Icon } from './Icon';
 
 interface MediaImageProps {
   /** A path that a record stores, such as `Photo.localUri`. */

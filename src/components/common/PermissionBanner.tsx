@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from './Banner';
-import { Button } from './Button';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { IconName } from '../../theme/icons';
+import { Banner } from './Banner';
+import { Button } from './Button';
 
 interface PermissionBannerProps {
   icon: IconName;

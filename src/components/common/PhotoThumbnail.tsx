@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { MediaImage } from './MediaImage';
 import { useMedia } from '../../contexts/MediaContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getThumbnailMediaPath } from '../../domain/mediaPaths';
 import type { Photo } from '../../types/entities';
+import { MediaImage } from './MediaImage';
 
 interface PhotoThumbnailProps {
   photo: Photo;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
-import { AppText } from './AppText';
 import { useTheme } from '../../contexts/ThemeContext';
 import { SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
 
 interface ProgressPanelProps {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 export const ROUND_OPTION_SIZE = 46;
 

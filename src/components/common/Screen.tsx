@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../../contexts/ThemeContext';
 import { HeaderArtwork } from './HeaderArtwork';
 import { HeaderTextButton } from './HeaderTextButton';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
-import { useTheme } from '../../contexts/ThemeContext';
 
 type ExitButtonKind = 'back' | 'close' | 'cancel';
 

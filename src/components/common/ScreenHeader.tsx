@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, type TextColor } from './AppText';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText, type TextColor } from './AppText';
+
+export const HEADER_HEIGHT = 56;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -34,7 +36,7 @@ export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHea
 }
 
 const styles = StyleSheet.create({
-  header: { height: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
+  header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 80, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, fontSize: 17 },

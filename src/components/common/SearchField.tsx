@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { useTheme } from '../../contexts/ThemeContext';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 
 interface SearchFieldProps extends Omit<AppTextInputProps, 'style'> {
   value: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
-import { SPACING } from '../../theme/layout';
 
 interface SectionProps {
   title: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 interface StatisticsCardProps {
   statistics: readonly { label: string; count: number }[];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
-import { ListRow } from './ListRow';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
+import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
   title: string;

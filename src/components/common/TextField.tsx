@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppTextInput, type AppTextInputProps } from './AppTextInput';
-import { Section } from './Section';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { Section } from './Section';
 
 interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   error?: string;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MomentTypeBadge } from './MomentTypeBadge';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { MomentType, Photo } from '../../types/entities';
 import { AppText } from '../common/AppText';
 import { PhotoThumbnail } from '../common/PhotoThumbnail';
 import { Touchable } from '../common/Touchable';
+import { MomentTypeBadge } from './MomentTypeBadge';
 
 /** Below this window width, in units of the text size, two badges side by side would crowd out the title. */
 const MIN_WIDTH_FOR_TWO_BADGES = 360;

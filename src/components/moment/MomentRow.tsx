@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { DatedRow } from './DatedRow';
 import { useLocale } from '../../contexts/LocaleContext';
 import { getDayOfMonth } from '../../domain/calendar';
 import { formatMomentSummary, formatMomentTitle, MOMENT_TYPE_TITLES } from '../../domain/momentWording';
 import { getCalendarDate } from '../../domain/timestamps';
 import type { MomentDetails } from '../../types/journal';
+import { DatedRow } from './DatedRow';
 
 interface MomentRowProps {
   details: MomentDetails;

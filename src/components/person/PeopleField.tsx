@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PeoplePickerSheet } from './PeoplePickerSheet';
-import { PersonToggle } from './PersonToggle';
 import { useTheme } from '../../contexts/ThemeContext';
 import { findByIds } from '../../domain/records';
 import { RADIUS, SPACING } from '../../theme/layout';
@@ -10,6 +8,8 @@ import type { Person } from '../../types/entities';
 import { Icon } from '../common/Icon';
 import { ROUND_OPTION_SIZE, RoundOption } from '../common/RoundOption';
 import { Section } from '../common/Section';
+import { PeoplePickerSheet } from './PeoplePickerSheet';
+import { PersonToggle } from './PersonToggle';
 
 const MIN_WIDTH_FOR_SIX_COLUMNS = 375;
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PersonOptionRow } from './PersonOptionRow';
 import { useLocale } from '../../contexts/LocaleContext';
 import { filterPeople, isArchived, listNamesakes, sortPeopleByName } from '../../domain/people';
 import { SPACING } from '../../theme/layout';
@@ -13,6 +12,7 @@ import { CardSegment } from '../common/CardSegment';
 import { FieldError } from '../common/FieldError';
 import { ScreenList } from '../common/ScreenList';
 import { SearchField } from '../common/SearchField';
+import { PersonOptionRow } from './PersonOptionRow';
 
 interface PeoplePickerSheetProps {
   title: string;

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../../contexts/LocaleContext';
+import { formatMomentTitle, MOOD_LABELS } from '../../domain/momentWording';
+import { getClockTime } from '../../domain/timestamps';
+import { joinDetails } from '../../domain/wording';
+import { SPACING } from '../../theme/layout';
+import type { MomentDetails } from '../../types/journal';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Touchable } from '../common/Touchable';
+import { FilmCard } from '../film/FilmCard';
+import { MomentTypeBadge } from './MomentTypeBadge';
+import { MoodFace } from './MoodFace';
+import { PhotoCollage } from './PhotoCollage';
+
+interface MomentCardProps {
+  details: MomentDetails;
+  onPress: () => void;
+}
+
+export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
+  const locale = useLocale();
+  const { moment, photos, film } = details;
+  const title = formatMomentTitle(details);
+  const timeAndPlace = joinDetails(locale.formatTime(getClockTime(moment.startAt)), moment.placeName);
+  const label = joinDetails(title, timeAndPlace, moment.mood && MOOD_LABELS[moment.mood], film?.title);
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.touchArea}>
+      <Card style={styles.card}>
+        <PhotoCollage photos={photos} />
+        <View style={styles.content}>
+          <View style={styles.headline}>
+            <MomentTypeBadge type={moment.type} size={40} />
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="label" color="textMuted" numberOfLines={2}>
+                {timeAndPlace}
+              </AppText>
+            </View>
+            {moment.mood !== undefined && <MoodFace mood={moment.mood} />}
+          </View>
+          {Boolean(moment.note) && (
+            <AppText variant="label" color="textMuted" numberOfLines={3}>
+              {moment.note}
+            </AppText>
+          )}
+          {film && <FilmCard film={film} />}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { marginBottom: SPACING.md },
+  card: { padding: 0 },
+  content: { gap: 10, padding: SPACING.lg },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

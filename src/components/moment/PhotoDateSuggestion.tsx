@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../contexts/LocaleContext';
+import { getCalendarDate } from '../../domain/timestamps';
+import type { Timestamp } from '../../types/time';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+
+interface PhotoDateSuggestionProps {
+  takenAt: Timestamp;
+  onAccept: () => void;
+  onDismiss: () => void;
+}
+
+export function PhotoDateSuggestion({ takenAt, onAccept, onDismiss }: PhotoDateSuggestionProps): ReactNode {
+  const dateText = useLocale().formatDate(getCalendarDate(takenAt), 'medium');
+  return (
+    <Banner icon="camera-outline" title={`Taken on ${dateText}`} message="Did this moment happen then?">
+      <Button label="Use that date" isCompact onPress={onAccept} />
+      <Button label="Keep mine" variant="text" isCompact onPress={onDismiss} />
+    </Banner>
+  );
+}

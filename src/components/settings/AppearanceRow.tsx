@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/layout';
+import type { Appearance } from '../../types/entities';
+import { ChoiceChips } from '../common/ChoiceChips';
+import { ListRow } from '../common/ListRow';
+
+const OPTIONS: { value: Appearance; label: string }[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+interface AppearanceRowProps {
+  value: Appearance;
+  onChange: (appearance: Appearance) => void;
+}
+
+export function AppearanceRow({ value, onChange }: AppearanceRowProps): ReactNode {
+  return (
+    <View>
+      <ListRow icon="contrast-outline" title="Appearance" />
+      <View style={styles.options}>
+        <ChoiceChips label="Appearance" options={OPTIONS} value={value} onChange={onChange} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { marginTop: -SPACING.sm, marginBottom: SPACING.sm, marginLeft: SPACING.xxl },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { formatCount } from '../../domain/wording';
+import { SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+
+export function EmptyWeeksLine({ weekCount }: { weekCount: number }): ReactNode {
+  const { colors } = useTheme();
+  const rule = <View style={[styles.rule, { backgroundColor: colors.border }]} />;
+  return (
+    <View style={styles.line}>
+      {rule}
+      <AppText variant="label" color="textMuted">
+        {formatCount(weekCount, 'quiet week')}
+      </AppText>
+      {rule}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  rule: { flex: 1, height: 1 },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useToday } from '../../contexts/ClockContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { getDayOfMonth } from '../../domain/calendar';
+import { formatDaySummary, formatMomentTitle } from '../../domain/momentWording';
+import type { TimelineDay } from '../../domain/timeline';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { DatedRow } from '../moment/DatedRow';
+
+interface TimelineDayRowProps {
+  day: TimelineDay;
+  onPress: () => void;
+}
+
+export function TimelineDayRow({ day: { date, moments }, onPress }: TimelineDayRowProps): ReactNode {
+  const locale = useLocale();
+  const isToday = date === useToday();
+  const dateCaption = isToday ? 'Today' : locale.formatDateWithoutYear(date, 'weekday');
+  const spokenDate = isToday ? 'Today' : locale.formatDate(date, 'long');
+
+  if (moments.length === 0) {
+    return (
+      <Touchable
+        label={`${spokenDate}, no moments`}
+        onPress={onPress}
+        style={[styles.emptyRow, isToday && styles.today]}
+      >
+        <AppText variant={isToday ? 'captionStrong' : 'caption'} color={isToday ? 'accent' : 'textMuted'}>
+          {isToday ? dateCaption : `${dateCaption} ${getDayOfMonth(date)}`}
+        </AppText>
+        {isToday && (
+          <AppText variant="caption" color="textMuted">
+            Nothing logged yet
+          </AppText>
+        )}
+      </Touchable>
+    );
+  }
+  return (
+    <DatedRow
+      {...formatDaySummary(moments)}
+      label={[spokenDate, ...moments.map(formatMomentTitle)].join(', ')}
+      dateCaption={dateCaption}
+      dayOfMonth={getDayOfMonth(date)}
+      isToday={isToday}
+      types={moments.map(({ moment }) => moment.type)}
+      photo={moments.flatMap(({ photos }) => photos)[0]}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyRow: {
+    minHeight: 32,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACING.md,
+    paddingLeft: 2,
+  },
+  today: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '../../contexts/ClockContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { addCalendarDays, DAYS_PER_WEEK, getYear } from '../../domain/calendar';
+import type { TimelineDay } from '../../domain/timeline';
+import { formatCount } from '../../domain/wording';
+import { SPACING } from '../../theme/layout';
+import type { CalendarDate } from '../../types/time';
+import { AppText } from '../common/AppText';
+import { ListHeading } from '../common/ListHeading';
+import { RowGroup } from '../common/RowGroup';
+import { EmptyWeeksLine } from './EmptyWeeksLine';
+import { TimelineDayRow } from './TimelineDayRow';
+
+interface TimelineWeekProps {
+  weekStart: CalendarDate;
+  days: readonly TimelineDay[];
+  /** The number of weeks without moments between this week and the next older one in the list. */
+  emptyWeekCount: number;
+  onOpenDay: (date: CalendarDate) => void;
+}
+
+export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay }: TimelineWeekProps): ReactNode {
+  const locale = useLocale();
+  const today = useToday();
+  const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+  const isCurrentWeek = weekStart <= today && today <= weekEnd;
+  const yearText = getYear(weekEnd) === getYear(today) ? undefined : String(getYear(weekEnd));
+  const momentCount = days.flatMap((day) => day.moments).length;
+  return (
+    <View style={styles.week}>
+      <ListHeading
+        title={locale.formatDateRange(weekStart, weekEnd)}
+        detail={isCurrentWeek ? 'This week' : yearText}
+        trailing={
+          momentCount > 0 && (
+            <AppText variant="label" color="textMuted">
+              {formatCount(momentCount, 'moment')}
+            </AppText>
+          )
+        }
+      />
+      <RowGroup>
+        {days.map((day, dayIndex) => (
+          // The index is the key so that the list can recycle the rows for another week.
+          <TimelineDayRow key={dayIndex} day={day} onPress={() => onOpenDay(day.date)} />
+        ))}
+      </RowGroup>
+      {emptyWeekCount > 0 && <EmptyWeeksLine weekCount={emptyWeekCount} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { paddingBottom: SPACING.md },
+});
