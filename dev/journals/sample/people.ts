@@ -12,7 +12,6 @@ export function buildSamplePeople(
     {
       id: 'maya',
       name: 'Maya Okafor',
-      nickname: 'Mayonnaise',
       birthday: '1993-06-21',
       photoUri: buildMediaPath('avatars', 'maya'),
       meetupIntervalDays: 14,
@@ -22,7 +21,6 @@ export function buildSamplePeople(
     {
       id: 'ines',
       name: 'Inês Carvalho',
-      nickname: 'Nês',
       birthday: getDateInYear(addCalendarDays(today, 5), getYear(today) - 32),
       photoUri: buildMediaPath('avatars', 'ines'),
       notes: 'Restores tiles at the museum. Hates surprise parties, loves surprise cake. Her cat is called Bacalhau.',
@@ -38,7 +36,6 @@ export function buildSamplePeople(
     {
       id: 'tomas',
       name: 'Tomás Ferreira',
-      nickname: 'Captain',
       birthday: '1989-03-14',
       photoUri: buildMediaPath('avatars', 'tomas'),
       notes:
@@ -61,7 +58,6 @@ export function buildSamplePeople(
     {
       id: 'kenji',
       name: 'Kenji Mori',
-      nickname: 'けんちゃん',
       photoUri: buildMediaPath('avatars', 'kenji'),
       notes: 'Row F, on the aisle. Stays until the end of the credits.',
     },
@@ -87,10 +83,11 @@ export function buildSamplePeople(
       meetupIntervalDays: 14,
       notes: 'Second floor, left. Knock loudly. Never return her dish empty.',
     },
-    { id: 'amara', name: 'Amara Diallo', notes: 'From pottery. Just moved here from Marseille.' },
+    { id: 'amara', name: 'Amara Diallo', nickname: 'Ami', notes: 'From pottery. Just moved here from Marseille.' },
     {
       id: 'daniel',
       name: 'Daniel Brandt',
+      nickname: 'Dan',
       archivedAt: buildTimestamp(today, -400, '10:00'),
       notes: 'Old flatmate. Moved to Wellington.',
     },
