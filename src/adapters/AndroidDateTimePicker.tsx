@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { PICKER_MODES } from './dateTimePickerModes';
 import type { DateTimePickerProps } from '../types/adapters/system';
+import { PICKER_MODES } from './dateTimePickerModes';
 
 /** Uses the imperative API, because the library's component reopens its dialog whenever a callback changes. */
 export function AndroidDateTimePicker({ mode, value, locale, onConfirm, onDismiss }: DateTimePickerProps): null {

@@ -2,10 +2,10 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PICKER_MODES } from './dateTimePickerModes';
 import { BottomSheet } from '../components/common/BottomSheet';
 import { useTheme } from '../contexts/ThemeContext';
 import type { DateTimePickerProps } from '../types/adapters/system';
+import { PICKER_MODES } from './dateTimePickerModes';
 
 /** Does not pass `locale` on: an explicit locale would override the user's 24-hour and first weekday settings. */
 export function IosDateTimePicker({ mode, title, value, onConfirm, onDismiss }: DateTimePickerProps): ReactElement {

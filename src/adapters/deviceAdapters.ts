@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import type { Adapters } from '../types/adapters/adapters';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createDeviceAuthentication } from './deviceAuthentication';
 import { createDeviceContactPicker } from './deviceContactPicker';
@@ -18,7 +19,6 @@ import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { createDeviceViewCapture } from './deviceViewCapture';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { createTmdbFilmSource } from './tmdbFilmSource';
-import type { Adapters } from '../types/adapters/adapters';
 
 export function createDeviceAdapters(): Adapters {
   const files = createDeviceFileStore();

@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { copyFromUri, moveFromUri } from './fileLocations';
 import type { FilePath, FileStore } from '../types/adapters/fileStore';
 import type { DocumentPicker } from '../types/adapters/system';
+import { copyFromUri, moveFromUri } from './fileLocations';
 
 /** iOS returns a private copy, and Android the content URI of the user's own file. */
 const transferDocument = Platform.OS === 'ios' ? moveFromUri : copyFromUri;

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
-import { moveFromUri, resolveUri } from './fileLocations';
 import type { ImageResizer, PixelSize, ResizeRequest } from '../types/adapters/media';
+import { moveFromUri, resolveUri } from './fileLocations';
 
 /** Returns the size after the EXIF orientation is applied. */
 async function measureImage(context: ImageManipulatorContext): Promise<PixelSize> {

@@ -1,9 +1,9 @@
 import { Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
-import { moveFromUri } from './fileLocations';
 import type { FilePath } from '../types/adapters/fileStore';
 import type { PhotoPicker, PickedImage } from '../types/adapters/media';
+import { moveFromUri } from './fileLocations';
 
 function readExifText(asset: ImagePickerAsset, tagName: string): string | undefined {
   const value: unknown = asset.exif?.[tagName];

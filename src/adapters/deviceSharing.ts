@@ -2,8 +2,8 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { resolveUri } from './fileLocations';
 import type { Sharing } from '../types/adapters/media';
+import { resolveUri } from './fileLocations';
 
 /** From Android 11, adding to the photo library needs no permission. */
 const SCOPED_STORAGE_API_LEVEL = 30;

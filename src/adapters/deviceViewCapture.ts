@@ -1,8 +1,8 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { moveFromUri } from './fileLocations';
 import type { ViewCapture } from '../types/adapters/media';
+import { moveFromUri } from './fileLocations';
 
 const JPEG_QUALITY = 0.95;
 

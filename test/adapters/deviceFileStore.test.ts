@@ -2,9 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { clearFileSystem, getInfoAsync, writeNativeFile } from './legacyFileSystemMock';
 import { createDeviceDocumentPicker } from '../../src/adapters/deviceDocumentPicker';
 import { createDeviceFileStore } from '../../src/adapters/deviceFileStore';
+import { clearFileSystem, getInfoAsync, writeNativeFile } from './legacyFileSystemMock';
 
 const mockExcludeDirectory = jest.fn();
 

@@ -6,13 +6,13 @@ import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { clearFileSystem, writeNativeFile } from './legacyFileSystemMock';
 import { createDeviceFileStore } from '../../src/adapters/deviceFileStore';
 import { createDeviceImageResizer } from '../../src/adapters/deviceImageResizer';
 import { createDevicePhotoPicker } from '../../src/adapters/devicePhotoPicker';
 import { createDeviceSharing } from '../../src/adapters/deviceSharing';
 import { createDeviceViewCapture } from '../../src/adapters/deviceViewCapture';
 import type { PixelSize } from '../../src/types/adapters/media';
+import { clearFileSystem, writeNativeFile } from './legacyFileSystemMock';
 
 jest.mock('../../modules/backup-exclusion', () => ({ excludeFromBackup: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./legacyFileSystemMock'));
