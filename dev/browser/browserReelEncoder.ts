@@ -12,6 +12,9 @@ import {
 /** A browser may draw and encode in software, which is several times slower at the requested resolution. */
 const OUTPUT_SCALE = 0.5;
 
+/** The `high` quality level selects a bit rate at which cross-fades show blocks. */
+const QUALITY = new Quality({ bitrate: 4_000_000 });
+
 interface FrameRenderer {
   canvas: OffscreenCanvas;
   drawFrame(frame: Frame): Promise<void>;
@@ -65,7 +68,7 @@ async function encodeVideo(
 ): Promise<Uint8Array> {
   const { frames, framesPerSecond } = request;
   const renderer = createFrameRenderer(files, request);
-  const source = new CanvasSource(renderer.canvas, { codec: 'avc', quality: new Quality('high') });
+  const source = new CanvasSource(renderer.canvas, { codec: 'avc', quality: QUALITY });
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
   output.addVideoTrack(source, { frameRate: framesPerSecond });
 
@@ -90,7 +93,11 @@ export function createBrowserReelEncoder(files: FileStore): ReelEncoder {
   return {
     async encodeReel(request, options) {
       try {
-        await files.writeFile(request.outputPath, await encodeVideo(files, request, options));
+        const videoBytes = await encodeVideo(files, request, options);
+        if (videoBytes.length > files.getAvailableByteCount()) {
+          throw new EncodeError('insufficientStorage');
+        }
+        await files.writeFile(request.outputPath, videoBytes);
         options.signal.throwIfAborted();
       } catch (error) {
         await files.deleteFile(request.outputPath);
