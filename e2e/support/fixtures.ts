@@ -3,9 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 /** Fails a test on an uncaught error, a console warning or error, or a request to another origin. */
 export const test = baseTest.extend<{ pageGuard: void }>({
   pageGuard: [
-    async ({ context, baseURL = '' }, runTest) => {
+    async ({ context, baseURL }, runTest) => {
       const violations: string[] = [];
-      const appOrigin = new URL(baseURL).origin;
+      const appOrigin = new URL(baseURL ?? '').origin;
 
       context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().stack}`));
       context.on('console', (message) => {
