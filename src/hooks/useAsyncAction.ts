@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
 import { describeFailure } from '../services/failureMessage';
+import { DisplayableError } from '../types/errors';
 
 /**
  * Wraps `action` for a control: a call while it runs is ignored, and a rejection becomes a dialog
@@ -25,7 +26,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...actionArguments);
     } catch (error) {
-      void dependencies.dialogs.showMessage({ title: failureTitle, message: describeFailure(dependencies, error) });
+      const title = (error instanceof DisplayableError && error.title) || failureTitle;
+      void dependencies.dialogs.showMessage({ title, message: describeFailure(dependencies, error) });
     }
     isRunningRef.current = false;
     setIsRunning(false);

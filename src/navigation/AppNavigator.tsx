@@ -5,6 +5,7 @@ import { AlertPermissionContext } from '../contexts/AlertPermissionContext';
 import { useIsAppLocked } from '../contexts/AppLockContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAlertSync } from '../hooks/useAlertSync';
+import { useJournalMaintenance } from '../hooks/useJournalMaintenance';
 import type { RouteParams } from '../types/navigation';
 import { RootStack } from './RootStack';
 import { useDraftRestoration } from './useDraftRestoration';
@@ -19,6 +20,7 @@ export function AppNavigator(): ReactNode {
   const isLocked = useIsAppLocked();
   useDraftRestoration(navigationRef, isReady && !isLocked);
   useNotificationRouting(navigationRef);
+  useJournalMaintenance();
   const alertPermission = useAlertSync(useIsInterruptible(navigationRef));
 
   const navigationTheme = {

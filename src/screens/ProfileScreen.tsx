@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { DataSection } from '../components/backup/DataSection';
+import { EraseButton } from '../components/backup/EraseButton';
 import { HubBar } from '../components/common/HubBar';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
@@ -12,6 +14,8 @@ import { NotificationSettings } from '../components/plan/NotificationSettings';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
 import { listMoments, listPhotos } from '../domain/momentQueries';
 import { useAppLockSetting } from '../hooks/useAppLockSetting';
+import { useDataSection } from '../hooks/useDataSection';
+import { useEraseEverything } from '../hooks/useEraseEverything';
 import { useJournal } from '../hooks/useJournal';
 import { useNotificationSettings } from '../hooks/useNotificationSettings';
 import { useSettings } from '../hooks/useSettings';
@@ -22,6 +26,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const [settings, saveSettings] = useSettings();
   const notificationSettings = useNotificationSettings();
   const [isAppLockEnabled, setAppLockEnabled] = useAppLockSetting();
+  const dataSection = useDataSection();
+  const erasure = useEraseEverything(() => navigation.replace('Timeline'));
   const statistics = [
     { label: 'Moments', count: listMoments(months).length },
     { label: 'People', count: people.length },
@@ -41,6 +47,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
           />
         </RowGroup>
         <NotificationSettings {...notificationSettings} />
+        <DataSection {...dataSection} />
         <Section title="App">
           <RowGroup>
             <SwitchRow
@@ -59,6 +66,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
             <ListRow icon="film-outline" title="Film database" onPress={() => navigation.navigate('Attribution')} />
           </RowGroup>
         </Section>
+        <EraseButton {...erasure} />
       </ScrollContent>
       <HubBar />
     </Screen>
