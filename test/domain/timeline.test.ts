@@ -1,0 +1,61 @@
+import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../../src/domain/timeline';
+import { buildJournal, buildMoment } from '../support/builders';
+import { setTimeZone } from '../support/timeZone';
+
+const SUNDAY = 0;
+const MONDAY = 1;
+
+const buildJournalAt = (...timestamps) =>
+  buildJournal({ moments: timestamps.map((startAt) => buildMoment({ startAt })) });
+
+describe('listTimelineWeeks', () => {
+  it('lists the current week and the weeks with moments, newest first', () => {
+    const { months } = buildJournalAt('2026-12-01T10:00:00Z', '2027-02-02T10:00:00Z');
+
+    expect(listTimelineWeeks(months, '2027-01-09', SUNDAY)).toEqual(['2027-01-31', '2027-01-03', '2026-11-29']);
+  });
+
+  it('lists a week that spans two months once', () => {
+    const { months } = buildJournalAt('2026-12-31T10:00:00Z', '2027-01-01T10:00:00Z');
+
+    expect(listTimelineWeeks(months, '2027-01-02', SUNDAY)).toEqual(['2026-12-27']);
+  });
+
+  it('regroups a Sunday moment when the first weekday changes', () => {
+    const { months } = buildJournalAt('2027-01-03T10:00:00Z');
+
+    expect(listTimelineWeeks(months, '2027-01-03', MONDAY)).toEqual(['2026-12-28']);
+    expect(listTimelineWeeks(months, '2027-01-03', SUNDAY)).toEqual(['2027-01-03']);
+  });
+});
+
+describe('listTimelineDays', () => {
+  it('keeps both moments of a 25-hour day on that day in a week of seven days', () => {
+    setTimeZone('Europe/Madrid');
+    const journal = buildJournalAt('2026-10-25T00:30:00+02:00', '2026-10-25T23:30:00+01:00');
+
+    const days = listTimelineDays(journal, '2026-10-25', '2027-01-09');
+
+    expect(days.map(({ date, moments }) => [date, moments.length])).toEqual([
+      ['2026-10-31', 0],
+      ['2026-10-30', 0],
+      ['2026-10-29', 0],
+      ['2026-10-28', 0],
+      ['2026-10-27', 0],
+      ['2026-10-26', 0],
+      ['2026-10-25', 2],
+    ]);
+  });
+
+  it('includes a future day only when it has a moment', () => {
+    const days = listTimelineDays(buildJournalAt('2027-01-07T10:00:00Z'), '2027-01-03', '2027-01-04');
+
+    expect(days.map((day) => day.date)).toEqual(['2027-01-07', '2027-01-04', '2027-01-03']);
+  });
+});
+
+it('counts whole empty weeks across a daylight saving change', () => {
+  setTimeZone('Europe/Madrid');
+
+  expect(countWeeksBetween('2026-10-12', '2026-11-09')).toBe(3);
+});

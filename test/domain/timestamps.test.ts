@@ -1,0 +1,31 @@
+import { parseTakenAt } from '../../src/domain/exif';
+import { moveTimestamp } from '../../src/domain/timestamps';
+import { setTimeZone } from '../support/timeZone';
+
+beforeEach(() => setTimeZone('Europe/Madrid'));
+
+describe('moveTimestamp', () => {
+  it('uses the offset in force on the new date', () => {
+    expect(moveTimestamp('2027-01-09T19:00:00+01:00', '2026-07-01', '19:00')).toBe('2026-07-01T19:00:00+02:00');
+  });
+
+  it('keeps the offset of a timestamp from another zone', () => {
+    expect(moveTimestamp('2026-03-14T08:30:00+09:00', '2026-03-14', '09:00')).toBe('2026-03-14T09:00:00+09:00');
+  });
+});
+
+describe('parseTakenAt', () => {
+  it('uses the EXIF offset', () => {
+    expect(parseTakenAt({ exifDateTime: '2026:03:14 08:30:00', exifUtcOffset: '+09:00' })).toBe(
+      '2026-03-14T08:30:00+09:00',
+    );
+  });
+
+  it('uses the device zone without an EXIF offset', () => {
+    expect(parseTakenAt({ exifDateTime: '2026:03:14 08:30:00' })).toBe('2026-03-14T08:30:00+01:00');
+  });
+
+  it.each([undefined, '0000:00:00 00:00:00', '    :  :     :  :  '])('ignores the EXIF date %p', (exifDateTime) => {
+    expect(parseTakenAt({ exifDateTime })).toBeUndefined();
+  });
+});
