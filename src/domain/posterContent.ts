@@ -3,12 +3,13 @@ import type { MomentDetails, MonthShards } from '../types/journal';
 import { getYear } from './calendar';
 import type { DateFormatter } from './dateFormatter';
 import { listMomentsWithPerson } from './momentQueries';
-import { formatMomentTitle } from './momentWording';
+import { formatMomentTitle, MOMENT_TYPE_TITLES } from './momentWording';
 import { getCalendarDate, hasStarted } from './timestamps';
-import { getShortName, joinDetails } from './wording';
+import { formatPeople, getShortName, joinDetails } from './wording';
 
 export const MAX_POSTER_PHOTO_COUNT = 4;
 
+const MAX_NOTE_CHARACTER_COUNT = 150;
 const MONTHS_PER_YEAR = 12;
 const TYPE_STATISTIC_COUNT = 2;
 
@@ -25,6 +26,7 @@ interface PosterHeading {
   /** The small line above the title. */
   overline: string;
   title: string;
+  subtitle?: string;
   /** The name under which the poster is saved. */
   recordTitle: string;
 }
@@ -62,18 +64,25 @@ export function buildMomentPoster(
   isNoteShown: boolean,
   formatter: DateFormatter,
 ): MomentPosterContent {
-  const { moment, film } = details;
-  const title = formatMomentTitle(details);
+  const { moment, people, film } = details;
   return {
     kind: 'moment',
     overline: formatter.formatDateWithYear(getCalendarDate(moment.startAt), 'longMonthDay'),
-    title,
-    recordTitle: title,
+    title: MOMENT_TYPE_TITLES[moment.type],
+    subtitle: people.length > 0 ? `with ${formatPeople(people)}` : undefined,
+    recordTitle: formatMomentTitle(details),
     momentType: moment.type,
     placeName: moment.placeName,
     filmTitle: film?.title,
-    note: isNoteShown ? moment.note?.trim().replace(/\s+/g, ' ') : undefined,
+    note: isNoteShown && moment.note ? quoteNote(moment.note) : undefined,
   };
+}
+
+/** Returns `note` as one paragraph in quotation marks. A long one ends after a whole word, with an ellipsis. */
+function quoteNote(note: string): string {
+  const characters = [...note.trim().replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_NOTE_CHARACTER_COUNT).join('');
+  return characters.length > MAX_NOTE_CHARACTER_COUNT ? `“${excerpt.replace(/ \S{0,20}$/, '')}…”` : `“${excerpt}”`;
 }
 
 /** Returns the started moments that include `personId`, newest first. */

@@ -1,5 +1,5 @@
 import { MAX_REEL_PHOTO_COUNT, MIN_REEL_PHOTO_COUNT } from '../constants/limits';
-import { CAPTION_SIZE, STORY_SIZE } from '../constants/storyFormat';
+import { CAPTION_SIZE, STORY_SIZE, TITLE_SIZE } from '../constants/storyFormat';
 import type { FilePath } from '../types/adapters/fileStore';
 import type { PixelSize } from '../types/adapters/media';
 import type { EncodeRequest } from '../types/adapters/reelEncoder';
@@ -14,9 +14,9 @@ const FRAMES_PER_SLIDE = SECONDS_PER_PHOTO * FRAMES_PER_SECOND;
 const FADE_FRAME_COUNT = 8;
 
 /** Dims a backdrop, because layers are drawn over black. */
-const BACKDROP_OPACITY = 0.62;
+const BACKDROP_OPACITY = 0.7;
 
-const TITLE_RECTANGLE: Rectangle = { x: 0, y: 0, ...STORY_SIZE };
+const TITLE_RECTANGLE: Rectangle = { x: 0, y: 0, ...TITLE_SIZE };
 const CAPTION_RECTANGLE: Rectangle = { x: 0, y: STORY_SIZE.height - CAPTION_SIZE.height, ...CAPTION_SIZE };
 
 export interface Slide {

@@ -18,6 +18,7 @@ import { YearChips } from '../components/story/YearChips';
 import { usePosterCapture } from '../hooks/usePosterCapture';
 import { usePosterPhotos } from '../hooks/usePosterPhotos';
 import { usePosterSubject } from '../hooks/usePosterSubject';
+import { SPACING } from '../theme/layout';
 import { POSTER_THEMES } from '../theme/posterThemes';
 import type { ScreenProps } from '../types/navigation';
 
@@ -80,5 +81,11 @@ export function PosterCreateScreen({ navigation, route }: ScreenProps<'PosterCre
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-evenly', rowGap: 8 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    rowGap: SPACING.sm,
+  },
 });

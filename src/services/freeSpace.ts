@@ -1,3 +1,4 @@
+import { formatByteCount } from '../domain/byteCounts';
 import { DisplayableError } from '../types/errors';
 import type { Dependencies } from './dependencies';
 
@@ -7,14 +8,16 @@ const RESERVED_BYTE_COUNT = 20_000_000;
 export const INSUFFICIENT_STORAGE_TITLE = 'Not enough space';
 
 export class InsufficientStorageError extends DisplayableError {
-  constructor(options?: ErrorOptions) {
-    super('Free up some space on your phone, then try again.', { ...options, title: INSUFFICIENT_STORAGE_TITLE });
+  constructor(missingByteCount?: number) {
+    const amountText = missingByteCount === undefined ? 'some space' : `about ${formatByteCount(missingByteCount)}`;
+    super(`Free up ${amountText} on your phone, then try again.`, { title: INSUFFICIENT_STORAGE_TITLE });
   }
 }
 
 /** Throws an `InsufficientStorageError` unless `requiredByteCount` more bytes fit on the device. */
 export function assertFreeSpace({ files }: Dependencies, requiredByteCount: number): void {
-  if (files.getAvailableByteCount() < requiredByteCount + RESERVED_BYTE_COUNT) {
-    throw new InsufficientStorageError();
+  const missingByteCount = requiredByteCount + RESERVED_BYTE_COUNT - files.getAvailableByteCount();
+  if (missingByteCount > 0) {
+    throw new InsufficientStorageError(missingByteCount);
   }
 }

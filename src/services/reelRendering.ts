@@ -72,7 +72,7 @@ async function filterStoredPhotos(dependencies: Dependencies, photos: readonly M
 function translateEncodeError(error: EncodeError): Error {
   switch (error.code) {
     case 'insufficientStorage':
-      return new InsufficientStorageError({ cause: error });
+      return new InsufficientStorageError();
     case 'unreadableImage':
       return new DisplayableError('One of the photos couldn’t be opened. Leave it out, then try again.', {
         cause: error,

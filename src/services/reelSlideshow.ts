@@ -71,9 +71,10 @@ export async function prepareSlideshow(
   return { slides, titlePath, scrimPath };
 }
 
-function buildTitleOverlay({ title, photos }: ReelContent, formatter: DateFormatter): ReelOverlay {
+function buildTitleOverlay({ title, showCaptions, photos }: ReelContent, formatter: DateFormatter): ReelOverlay {
   const dates = photos.map(({ moment }) => getCalendarDate(moment.startAt));
-  return { kind: 'title', title, period: formatReelPeriod(dates[0]!, dates.at(-1)!, formatter) };
+  const period = showCaptions ? formatReelPeriod(dates[0]!, dates.at(-1)!, formatter) : undefined;
+  return { kind: 'title', title, period };
 }
 
 function buildCaptionOverlay({ startAt, placeName }: Moment, formatter: DateFormatter): ReelOverlay {
@@ -88,7 +89,11 @@ async function writeBackdrop(
   let sourcePath = photoPath;
   for (const maxSideLength of BACKDROP_SIDE_LENGTHS) {
     const targetPath: FilePath = `${pathPrefix}-${maxSideLength}.jpg`;
-    await imageResizer.resizeToJpeg({ sourcePath, targetPath, maxSideLength, quality: 1 });
+    try {
+      await imageResizer.resizeToJpeg({ sourcePath, targetPath, maxSideLength, quality: 1 });
+    } catch (error) {
+      throw new EncodeError('unreadableImage', { cause: error });
+    }
     sourcePath = targetPath;
   }
   return sourcePath;

@@ -53,9 +53,8 @@ export const PRINT_SHADOW = '0 10px 26px rgba(0, 0, 0, 0.3)';
 export const REEL_COLORS = {
   text: '#FFFFFF',
   textShadow: 'rgba(0, 0, 0, 0.45)',
-  titleScrim: ['rgba(0, 0, 0, 0.12)', 'rgba(0, 0, 0, 0.42)', 'rgba(0, 0, 0, 0.42)', 'rgba(0, 0, 0, 0.12)'],
-  /** Eased, because a linear ramp shows an edge where it starts. */
-  captionScrim: [
+  /** Transparent to dark. It is eased, because a linear ramp shows an edge where it starts. */
+  scrim: [
     'rgba(0, 0, 0, 0)',
     'rgba(0, 0, 0, 0.07)',
     'rgba(0, 0, 0, 0.24)',

@@ -2,7 +2,7 @@ import type { FilePath } from './adapters/fileStore';
 
 /** The content of a transparent image that is drawn over a reel's photos. */
 export type ReelOverlay =
-  | { kind: 'title'; title: string; period: string }
+  | { kind: 'title'; title: string; period: string | undefined }
   | { kind: 'caption'; date: string; placeName: string | undefined }
   | { kind: 'scrim' };
 

@@ -8,8 +8,8 @@ import type { PosterTheme } from '../../theme/posterThemes';
 import { Icon } from '../common/Icon';
 import { CanvasText } from '../story/CanvasText';
 
-const SUMMARY_BOX: TextBox = { width: 440, height: 63, minFontSize: 16, maxFontSize: 24 };
-const NOTE_BOX: TextBox = { width: 440, height: 110, minFontSize: 17, maxFontSize: 26 };
+const SUMMARY_BOX: TextBox = { width: 440, height: 54, minFontSize: 14, maxFontSize: 22 };
+const NOTE_BOX: TextBox = { width: 440, height: 88, minFontSize: 17, maxFontSize: 26 };
 
 interface MomentPosterDetailsProps {
   content: MomentPosterContent;

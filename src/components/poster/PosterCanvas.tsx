@@ -16,11 +16,12 @@ import { PosterStatistics } from './PosterStatistics';
 
 const OVERLINE_BOX: TextBox = { width: 480, height: 22, minFontSize: 12, maxFontSize: 16 };
 const TITLE_BOX: TextBox = { width: 468, height: 120, minFontSize: 22, maxFontSize: 64 };
+const SUBTITLE_BOX: TextBox = { width: 468, height: 70, minFontSize: 18, maxFontSize: 30 };
 const WORDMARK_BOX: TextBox = { width: 200, height: 28, minFontSize: 21, maxFontSize: 21 };
 
 /** With every text box at its full height, the sections still fit the canvas. */
-const ARTWORK_SIZE = 500;
-const ARTWORK_SIZE_WITH_NOTE = 410;
+const ARTWORK_SIZE = 490;
+const ARTWORK_SIZE_WITH_NOTE = 390;
 
 interface PosterCanvasProps {
   ref: Ref<View>;
@@ -57,6 +58,9 @@ export function PosterCanvas({ ref, content, posterPhotos, theme, displayWidth }
               style={styles.overline}
             />
             <CanvasText text={content.title} box={TITLE_BOX} font="serif" color={theme.text} />
+            {content.subtitle !== undefined && (
+              <CanvasText text={content.subtitle} box={SUBTITLE_BOX} font="serif" color={theme.text} />
+            )}
           </View>
           {renderArtwork()}
           {content.kind === 'moment' ? (
@@ -72,8 +76,8 @@ export function PosterCanvas({ ref, content, posterPhotos, theme, displayWidth }
 }
 
 const styles = StyleSheet.create({
-  poster: { flex: 1, alignItems: 'center', paddingTop: 56, paddingBottom: 52 },
+  poster: { flex: 1, alignItems: 'center', paddingTop: 44, paddingBottom: 48 },
   sections: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: 24 },
-  heading: { alignSelf: 'stretch', alignItems: 'center', gap: 8 },
-  overline: { letterSpacing: 3.5, textTransform: 'uppercase' },
+  heading: { alignSelf: 'stretch', alignItems: 'center' },
+  overline: { marginBottom: 4, letterSpacing: 3.5, textTransform: 'uppercase' },
 });

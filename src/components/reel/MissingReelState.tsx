@@ -15,7 +15,7 @@ export function MissingReelState({ canRebuild, onRebuild, onDelete }: MissingRee
     <ScrollContent>
       <EmptyState
         icons={['image', 'refresh', 'play']}
-        title="This video isn’t on your phone"
+        title="This video is missing"
         message={
           canRebuild
             ? 'Fondly can make it again from the photos in your journal.'

@@ -39,7 +39,7 @@ export function ReelCard({ title, photoCount, coverPhoto, onPress }: ReelCardPro
       <View style={[styles.playBadge, { backgroundColor: colors.scrim }]}>
         <Icon name="play" size={16} color={colors.onMedia} />
       </View>
-      <LinearGradient colors={REEL_COLORS.captionScrim} style={styles.caption}>
+      <LinearGradient colors={REEL_COLORS.scrim} style={styles.caption}>
         <AppText color="onMedia" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
           {title}
         </AppText>

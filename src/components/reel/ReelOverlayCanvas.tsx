@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CAPTION_SIZE, STORY_SIZE } from '../../constants/storyFormat';
+import { CAPTION_SIZE, TITLE_SIZE } from '../../constants/storyFormat';
 import type { TextBox } from '../../domain/textFitting';
 import { REEL_COLORS } from '../../theme/posterThemes';
 import type { PixelSize } from '../../types/adapters/media';
@@ -10,13 +10,13 @@ import type { ReelOverlay } from '../../types/reelOverlay';
 import { CanvasText } from '../story/CanvasText';
 import { CaptureCanvas } from '../story/CaptureCanvas';
 
-const TITLE_BOX: TextBox = { width: 460, height: 320, minFontSize: 24, maxFontSize: 72 };
+const TITLE_BOX: TextBox = { width: 460, height: 150, minFontSize: 20, maxFontSize: 68 };
 const PERIOD_BOX: TextBox = { width: 460, height: 30, minFontSize: 14, maxFontSize: 21 };
 const HEADLINE_BOX: TextBox = { width: 460, height: 72, minFontSize: 18, maxFontSize: 32 };
 const DETAIL_BOX: TextBox = { width: 460, height: 26, minFontSize: 14, maxFontSize: 18 };
 
 export function getOverlaySize({ kind }: ReelOverlay): PixelSize {
-  return kind === 'title' ? STORY_SIZE : CAPTION_SIZE;
+  return kind === 'title' ? TITLE_SIZE : CAPTION_SIZE;
 }
 
 interface ReelOverlayCanvasProps {
@@ -37,13 +37,14 @@ function OverlayContent({ overlay }: { overlay: ReelOverlay }): ReactNode {
   const textProps = { color: REEL_COLORS.text, style: styles.text };
   switch (overlay.kind) {
     case 'scrim':
-      return <LinearGradient colors={REEL_COLORS.captionScrim} style={styles.scrim} />;
+      return <LinearGradient colors={REEL_COLORS.scrim} style={styles.scrim} />;
     case 'title':
       return (
-        <LinearGradient colors={REEL_COLORS.titleScrim} style={styles.title}>
+        <LinearGradient colors={REEL_COLORS.scrim} start={{ x: 0, y: 1 }} end={{ x: 0, y: 0 }} style={styles.title}>
           <CanvasText {...textProps} text={overlay.title} box={TITLE_BOX} font="serif" />
-          <View style={styles.rule} />
-          <CanvasText {...textProps} text={overlay.period} box={PERIOD_BOX} font="semibold" />
+          {overlay.period !== undefined && (
+            <CanvasText {...textProps} text={overlay.period} box={PERIOD_BOX} font="semibold" />
+          )}
         </LinearGradient>
       );
     case 'caption':
@@ -60,8 +61,7 @@ function OverlayContent({ overlay }: { overlay: ReelOverlay }): ReactNode {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  title: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 18 },
-  rule: { width: 48, height: 2, backgroundColor: REEL_COLORS.text },
+  title: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingBottom: 160 },
   // The padding keeps the text above the reply field that story viewers draw at the bottom.
   caption: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 4, paddingBottom: 104 },
   text: {
