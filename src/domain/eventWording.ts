@@ -7,7 +7,7 @@ import { getClockTime } from './timestamps';
 import { formatCount, getShortName, joinDetails } from './wording';
 
 export const ALERT_OFFSET_LABELS: Record<AlertOffsetMin, string> = {
-  0: 'At the time',
+  0: 'On time',
   60: '1 hour before',
   1440: '1 day before',
 };

@@ -36,19 +36,20 @@ interface DraftOptions {
 
 const DEFAULT_TIMES: Record<PlanKind, ClockTime> = { plan: '19:00', reminder: '09:00' };
 
-/** Starts tomorrow by default. A draft for today starts at the next full hour once its default time has passed. */
+/** A draft for today starts no earlier than the next full hour, so that its alert time is in the future. */
 export function createPlanDraft(id: string, options: DraftOptions, now: Date): PlanDraft {
-  const { kind, personId, date = addCalendarDays(toCalendarDate(now), 1) } = options;
   const nextHour = toTimestamp(startOfHour(addHours(now, 1)));
-  const isDefaultTimePast = date === getCalendarDate(nextHour) && DEFAULT_TIMES[kind] < getClockTime(nextHour);
+  const { kind, personId } = options;
+  const date = options.date ?? (kind === 'plan' ? getCalendarDate(nextHour) : addCalendarDays(toCalendarDate(now), 1));
+  const startsNextHour = date === getCalendarDate(nextHour) && DEFAULT_TIMES[kind] <= getClockTime(nextHour);
   return {
     kind,
     id,
     title: '',
     date,
-    time: isDefaultTimePast ? getClockTime(nextHour) : DEFAULT_TIMES[kind],
+    time: startsNextHour ? getClockTime(nextHour) : DEFAULT_TIMES[kind],
     personIds: personId ? [personId] : [],
-    alertOffsetMin: kind === 'plan' && !isDefaultTimePast ? 60 : 0,
+    alertOffsetMin: kind === 'plan' && !startsNextHour ? 60 : 0,
     repeatYearly: false,
     enabled: true,
   };

@@ -25,13 +25,13 @@ const KIND_TEXTS = {
   plan: {
     newTitle: 'Plan hangout',
     editTitle: 'Edit plan',
-    placeholder: 'Dinner, a walk, a weekend away…',
+    placeholder: 'Dinner, a walk, a day out…',
     peopleTitle: 'Who’s coming?',
   },
   reminder: {
     newTitle: 'New reminder',
     editTitle: 'Edit reminder',
-    placeholder: 'A wedding day, an exam, a new job…',
+    placeholder: 'A wedding day, an exam…',
     peopleTitle: 'Who is it about?',
   },
 };

@@ -14,7 +14,7 @@ export function AlertPermissionBanner(): ReactNode {
         <PermissionBanner
           icon="notifications-off-outline"
           title="Notifications are off"
-          message="To get alerts, turn on notifications for Fondly in Settings. Everything else works as usual."
+          message="To get alerts, turn on notifications for Fondly in Settings."
         />
       );
     case 'undetermined':

@@ -22,7 +22,7 @@ export function PlanOptions({ plan, isUpcoming, alertSummary, onReschedule, onCa
       {isUpcoming && (
         <ListRow
           icon={alertSummary.isScheduled ? 'notifications-outline' : 'notifications-off-outline'}
-          title={ALERT_OFFSET_LABELS[plan.alertOffsetMin]}
+          title={`Alert ${ALERT_OFFSET_LABELS[plan.alertOffsetMin].toLowerCase()}`}
           subtitle={alertSummary.text}
         />
       )}

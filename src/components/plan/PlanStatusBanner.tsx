@@ -9,13 +9,7 @@ export function PlanStatusBanner({ status }: { status: PlanStatus }): ReactNode 
     case 'upcoming':
       return null;
     case 'unanswered':
-      return (
-        <Banner
-          icon="help-circle-outline"
-          title="Did this happen?"
-          message="If it did, keep it as a moment and add your photos."
-        />
-      );
+      return <Banner icon="help-circle-outline" title="Did this happen?" message="If it did, keep it as a moment." />;
     case 'done':
       return <Banner icon="checkmark-circle-outline" title="This happened" />;
     case 'cancelled':

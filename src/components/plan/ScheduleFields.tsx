@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { AlertSummary } from '../../domain/alertWording';
 import { ALERT_OFFSET_LABELS } from '../../domain/eventWording';
 import type { PlanDraft } from '../../domain/planDraft';
-import { SPACING } from '../../theme/layout';
 import { ALERT_OFFSETS_MIN, type AlertOffsetMin } from '../../types/entities';
-import { Card } from '../common/Card';
 import { ChipRow } from '../common/Chip';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { DateTimeChip } from '../common/DateTimeChip';
-import { Divider } from '../common/Divider';
 import { Section } from '../common/Section';
 import { AlertNotice } from './AlertNotice';
 
@@ -37,14 +33,13 @@ export function ScheduleFields({ draft, alertSummary, onChange }: ScheduleFields
   }
 
   return (
-    <Card style={styles.card}>
+    <>
       <Section title="When">
         <ChipRow>
           <DateTimeChip mode="date" label="Date" value={draft.date} onChange={(date) => onChange({ date })} />
           <DateTimeChip mode="time" label="Time" value={draft.time} onChange={(time) => onChange({ time })} />
         </ChipRow>
       </Section>
-      <Divider />
       <Section title="Alert">
         <ChoiceChips
           label="Alert"
@@ -54,7 +49,6 @@ export function ScheduleFields({ draft, alertSummary, onChange }: ScheduleFields
         />
         {hasAlert && <AlertNotice summary={alertSummary} />}
       </Section>
-      <Divider />
       <Section title="Repeat">
         <ChoiceChips
           label="Repeat"
@@ -63,10 +57,6 @@ export function ScheduleFields({ draft, alertSummary, onChange }: ScheduleFields
           onChange={(repeatYearly) => onChange({ repeatYearly })}
         />
       </Section>
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-});
