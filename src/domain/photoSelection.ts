@@ -1,12 +1,22 @@
 import type { Moment, Person, Photo } from '../types/entities';
 import type { MonthShards } from '../types/journal';
-import { getYear } from './calendar';
-import { listMomentPhotos } from './momentQueries';
+import { addCalendarDays, toCalendarDate } from './calendar';
 import { isArchived } from './people';
+import { findById } from './records';
+import { getMonthKey, hasStarted } from './timestamps';
 
 // Rules that reels and story posters share.
 
 const JANUARY_INDEX = 0;
+
+/** The date of a moment from another time zone differs from the device's by at most this many days. */
+export const MAX_ZONE_DAY_OFFSET = 2;
+
+/** A grid holds references, so it looks up only the photo records of its visible cells. */
+export interface PhotoReference {
+  moment: Moment;
+  photoId: string;
+}
 
 export interface MomentPhoto {
   moment: Moment;
@@ -18,9 +28,23 @@ export interface YearCount {
   count: number;
 }
 
+/** Parses only the timestamps near `now`, because one person can have thousands of moments. */
+export function filterStartedMoments(moments: readonly Moment[], now: Date): Moment[] {
+  const pastDate = addCalendarDays(toCalendarDate(now), -MAX_ZONE_DAY_OFFSET);
+  return moments.filter((moment) => moment.startAt < pastDate || hasStarted(moment, now));
+}
+
 /** Keeps the order of `moments`, and of the photos within each one. */
-export function listPhotosOfMoments(months: MonthShards, moments: readonly Moment[]): MomentPhoto[] {
-  return moments.flatMap((moment) => listMomentPhotos(months, moment).map((photo) => ({ moment, photo })));
+export function listPhotoReferences(moments: readonly Moment[]): PhotoReference[] {
+  return moments.flatMap((moment) => moment.photoIds.map((photoId) => ({ moment, photoId })));
+}
+
+export function resolvePhotoReference(
+  months: MonthShards,
+  { moment, photoId }: PhotoReference,
+): MomentPhoto | undefined {
+  const photo = findById(months[getMonthKey(moment.startAt)]?.photos ?? [], photoId);
+  return photo && { moment, photo };
 }
 
 /** Drops the moments that include an archived person other than `subjectPersonId`. */
@@ -53,14 +77,13 @@ function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
   return items.filter((_, index) => indices.has(index));
 }
 
-/** Sums `getCount` per year and omits years with a sum of 0. `moments` and the result are newest first. */
-export function countByYear(moments: readonly Moment[], getCount: (moment: Moment) => number): YearCount[] {
-  const countsByYear = new Map<number, number>();
-  for (const moment of moments) {
-    const year = getYear(moment.startAt);
-    countsByYear.set(year, (countsByYear.get(year) ?? 0) + getCount(moment));
+/** Adds up the counts of each year and omits years with a sum of 0. Keeps the order of `yearCounts`. */
+export function sumByYear(yearCounts: readonly YearCount[]): YearCount[] {
+  const sumsByYear = new Map<number, number>();
+  for (const { year, count } of yearCounts) {
+    sumsByYear.set(year, (sumsByYear.get(year) ?? 0) + count);
   }
-  return [...countsByYear].map(([year, count]) => ({ year, count })).filter(({ count }) => count > 0);
+  return [...sumsByYear].map(([year, count]) => ({ year, count })).filter(({ count }) => count > 0);
 }
 
 /** Returns the latest year with at least `minCount`. In January, the previous year wins when its count is higher. */

@@ -4,7 +4,8 @@ import { getYear } from './calendar';
 import type { DateFormatter } from './dateFormatter';
 import { listMomentsWithPerson } from './momentQueries';
 import { formatMomentTitle, MOMENT_TYPE_TITLES } from './momentWording';
-import { getCalendarDate, hasStarted } from './timestamps';
+import { filterStartedMoments, sumByYear, type YearCount } from './photoSelection';
+import { getCalendarDate } from './timestamps';
 import { formatPeople, getShortName, joinDetails } from './wording';
 
 export const MAX_POSTER_PHOTO_COUNT = 4;
@@ -87,7 +88,11 @@ function quoteNote(note: string): string {
 
 /** Returns the started moments that include `personId`, newest first. */
 export function listPosterMoments(months: MonthShards, personId: string, now: Date): Moment[] {
-  return listMomentsWithPerson(months, personId).filter((moment) => hasStarted(moment, now));
+  return filterStartedMoments(listMomentsWithPerson(months, personId), now);
+}
+
+export function countMomentsByYear(moments: readonly Moment[]): YearCount[] {
+  return sumByYear(moments.map((moment) => ({ year: getYear(moment.startAt), count: 1 })));
 }
 
 /** `moments` is newest first, and the result oldest first. */

@@ -3,34 +3,30 @@ import { subDays } from 'date-fns';
 import { MAX_REEL_PHOTO_COUNT, MIN_REEL_PHOTO_COUNT } from '../constants/limits';
 import type { Moment, Person, Photo, Reel } from '../types/entities';
 import type { MonthShards } from '../types/journal';
-import { addCalendarDays, toCalendarDate } from './calendar';
+import { addCalendarDays, getYear, toCalendarDate } from './calendar';
+import { compareNewestFirst, listMomentsInRange, listMomentsWithPerson, listMonthShards } from './momentQueries';
 import {
-  compareNewestFirst,
-  listMoments,
-  listMomentsInRange,
-  listMomentsWithPerson,
-  listMonthShards,
-} from './momentQueries';
-import {
-  countByYear,
   excludeArchivedMoments,
+  filterStartedMoments,
+  listPhotoReferences,
+  MAX_ZONE_DAY_OFFSET,
   samplePhotoIds,
+  sumByYear,
   type MomentPhoto,
   type YearCount,
 } from './photoSelection';
 import { findById } from './records';
-import { hasStarted } from './timestamps';
+import { getMonthKey } from './timestamps';
 
 const RECENT_DAY_COUNT = 28;
-
-/** The date of a moment from another time zone differs from the device's by at most this many days. */
-const MAX_ZONE_DAY_OFFSET = 2;
 
 export type ReelScope = Pick<Reel, 'scope' | 'scopeRef'>;
 
 /** Returns the moments in scope that have started and have photos, oldest first. */
 export function listScopeMoments(months: MonthShards, scope: ReelScope, now: Date): Moment[] {
-  return filterUsableMoments(listCandidateMoments(months, scope, now), now).reverse();
+  return filterStartedMoments(listCandidateMoments(months, scope, now), now)
+    .filter((moment) => moment.photoIds.length > 0)
+    .reverse();
 }
 
 function listCandidateMoments(months: MonthShards, { scope, scopeRef }: ReelScope, now: Date): readonly Moment[] {
@@ -53,13 +49,15 @@ function listRecentMoments(months: MonthShards, now: Date): Moment[] {
   );
 }
 
-function filterUsableMoments(moments: readonly Moment[], now: Date): Moment[] {
-  return moments.filter((moment) => moment.photoIds.length > 0 && hasStarted(moment, now));
-}
-
 /** Counts the photos of started moments, newest year first. */
 export function countPhotosByYear(months: MonthShards, now: Date): YearCount[] {
-  return countByYear(filterUsableMoments(listMoments(months), now), (moment) => moment.photoIds.length);
+  const firstOpenMonthKey = getMonthKey(addCalendarDays(toCalendarDate(now), -MAX_ZONE_DAY_OFFSET));
+  const monthCounts = Object.entries(months).map(([monthKey, { moments, photos }]) => ({
+    year: getYear(monthKey),
+    count:
+      monthKey < firstOpenMonthKey ? photos.length : listPhotoReferences(filterStartedMoments(moments, now)).length,
+  }));
+  return sumByYear(monthCounts).sort((first, second) => second.year - first.year);
 }
 
 /** Completes `requestedScope`. Without one, it is the last 4 weeks when they have enough photos, or else a year. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { listPhotosOfMoments } from '../domain/photoSelection';
+import { listPhotoReferences, resolvePhotoReference } from '../domain/photoSelection';
 import { toggleId } from '../domain/records';
 import type { Moment } from '../types/entities';
 import { useJournal } from './useJournal';
@@ -24,7 +24,7 @@ export function usePhotoSelection({
   const { dialogs } = useDependencies();
   const { months } = useJournal();
   const [editedIdsByScope, setEditedIdsByScope] = useState<Record<string, string[] | undefined>>({});
-  const photos = listPhotosOfMoments(months, moments);
+  const references = listPhotoReferences(moments);
   const selectedIds = editedIdsByScope[scopeKey] ?? preselectedIds;
 
   function setEditedIds(photoIds: string[] | undefined): void {
@@ -44,8 +44,11 @@ export function usePhotoSelection({
   }
 
   return {
-    photos,
-    selectedPhotos: photos.filter(({ photo }) => selectedIds.includes(photo.id)),
+    references,
+    resolveReference: (reference) => resolvePhotoReference(months, reference),
+    selectedPhotos: references
+      .filter(({ photoId }) => selectedIds.includes(photoId))
+      .flatMap((reference) => resolvePhotoReference(months, reference) ?? []),
     isEdited: editedIdsByScope[scopeKey] !== undefined,
     togglePhoto,
     clearSelection: () => setEditedIds([]),

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useLocale } from '../contexts/LocaleContext';
 import { findMoment, getMomentDetails } from '../domain/momentQueries';
-import { chooseDefaultYear, countByYear, excludeArchivedMoments, samplePhotoIds } from '../domain/photoSelection';
+import { chooseDefaultYear, excludeArchivedMoments, samplePhotoIds } from '../domain/photoSelection';
 import {
   buildMomentPoster,
   buildYearPoster,
+  countMomentsByYear,
   filterYearMoments,
   listPosterMoments,
   MAX_POSTER_PHOTO_COUNT,
@@ -40,7 +41,7 @@ export function usePosterSubject(params: RouteParams['PosterCreate']): PosterSub
   const moment = 'momentId' in params ? findMoment(journal.months, params.momentId) : undefined;
   const person = 'personId' in params ? findById(journal.people, params.personId) : undefined;
   const [personMoments] = useState(() => (person ? listPosterMoments(journal.months, person.id, now) : []));
-  const yearCounts = countByYear(personMoments, () => 1);
+  const yearCounts = countMomentsByYear(personMoments);
   const [year, setYear] = useState(() => chooseDefaultYear(yearCounts, 1, now));
   const [isNoteShown, setIsNoteShown] = useState(false);
 

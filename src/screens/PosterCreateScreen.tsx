@@ -61,7 +61,7 @@ export function PosterCreateScreen({ navigation, route }: ScreenProps<'PosterCre
         <StoryFrame renderContent={(width) => <PosterCanvas {...canvasProps} ref={posterRef} displayWidth={width} />} />
         <View style={styles.options}>
           <PosterThemePicker selectedTheme={theme} onChange={setTheme} />
-          {selection.photos.length > 0 && <PosterPhotoPicker selection={selection} />}
+          {selection.references.length > 0 && <PosterPhotoPicker selection={selection} />}
         </View>
         {subject.hasNote && (
           <RowGroup>

@@ -42,7 +42,7 @@ interface ReelFormProps {
 export function ReelForm({ form, onSubmit }: ReelFormProps): ReactNode {
   const { scope, people, years, defaultYear, selection } = form;
   const selectedCount = selection.selectedPhotos.length;
-  const hasEnoughInScope = selection.photos.length >= MIN_REEL_PHOTO_COUNT;
+  const hasEnoughInScope = selection.references.length >= MIN_REEL_PHOTO_COUNT;
   const hasEnoughSelected = selectedCount >= MIN_REEL_PHOTO_COUNT;
   const isAwaitingPerson = scope.scope === 'person' && scope.scopeRef === undefined && people.length > 0;
 
@@ -62,7 +62,10 @@ export function ReelForm({ form, onSubmit }: ReelFormProps): ReactNode {
 
   return (
     <>
-      <SelectablePhotoGrid selection={hasEnoughInScope ? selection : { ...selection, photos: [] }} header={header} />
+      <SelectablePhotoGrid
+        selection={hasEnoughInScope ? selection : { ...selection, references: [] }}
+        header={header}
+      />
       {hasEnoughInScope && (
         <ActionBar>
           <View aria-live="polite" style={styles.summary}>

@@ -5,11 +5,11 @@ import { ListHeading } from '../common/ListHeading';
 import type { PhotoSelection } from './SelectablePhotoGrid';
 
 export function PhotoSelectionHeading({ selection }: { selection: PhotoSelection }): ReactNode {
-  const { photos, selectedPhotos, isEdited, clearSelection, resetSelection } = selection;
+  const { references, selectedPhotos, isEdited, clearSelection, resetSelection } = selection;
   return (
     <ListHeading
       title="Photos"
-      detail={`${selectedPhotos.length} of ${photos.length}`}
+      detail={`${selectedPhotos.length} of ${references.length}`}
       trailing={
         selectedPhotos.length > 0 ? (
           <Button variant="text" isCompact label="Clear" onPress={clearSelection} />

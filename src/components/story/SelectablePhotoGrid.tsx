@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
-import type { MomentPhoto } from '../../domain/photoSelection';
+import type { MomentPhoto, PhotoReference } from '../../domain/photoSelection';
 import { getCalendarDate } from '../../domain/timestamps';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { Icon } from '../common/Icon';
@@ -16,8 +16,9 @@ const COLUMN_COUNT = 3;
 const CELL_PADDING = 2;
 
 export interface PhotoSelection {
-  photos: readonly MomentPhoto[];
-  /** In the order of `photos`. */
+  references: readonly PhotoReference[];
+  resolveReference: (reference: PhotoReference) => MomentPhoto | undefined;
+  /** In the order of `references`. */
   selectedPhotos: readonly MomentPhoto[];
   /** Whether the user has changed the preselection. */
   isEdited: boolean;
@@ -32,25 +33,25 @@ interface SelectablePhotoGridProps {
 }
 
 export function SelectablePhotoGrid({ selection, header }: SelectablePhotoGridProps): ReactNode {
-  const { photos, selectedPhotos, togglePhoto } = selection;
+  const { references, resolveReference, selectedPhotos, togglePhoto } = selection;
   const selectedIds = selectedPhotos.map(({ photo }) => photo.id);
   return (
     <ScreenList
-      data={photos}
+      data={references}
       extraData={selectedIds}
       numColumns={COLUMN_COUNT}
       horizontalPadding={SPACING.gutter - CELL_PADDING}
       keyboardDismissMode="on-drag"
-      keyExtractor={({ photo }) => photo.id}
+      keyExtractor={({ photoId }) => photoId}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      renderItem={({ item }) => (
-        <PhotoCell
-          {...item}
-          isSelected={selectedIds.includes(item.photo.id)}
-          onPress={() => togglePhoto(item.photo.id)}
-        />
-      )}
+      renderItem={({ item }) => {
+        const momentPhoto = resolveReference(item);
+        const isSelected = selectedIds.includes(item.photoId);
+        return momentPhoto ? (
+          <PhotoCell {...momentPhoto} isSelected={isSelected} onPress={() => togglePhoto(item.photoId)} />
+        ) : null;
+      }}
     />
   );
 }
