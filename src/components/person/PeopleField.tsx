@@ -32,9 +32,11 @@ export function PeopleField({ title, selection }: PeopleFieldProps): ReactNode {
   const { people, recentPeople, selectedIds, togglePerson, addPerson } = selection;
   const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [initialIds] = useState(selectedIds);
   const columnCount = useWindowDimensions().width >= MIN_WIDTH_FOR_SIX_COLUMNS ? 6 : 5;
   const columnStyle = columnCount === 6 ? styles.sixthColumn : styles.fifthColumn;
-  const shownPeople = new Set([...recentPeople.slice(0, columnCount - 1), ...findByIds(people, selectedIds)]);
+  const firstLinePeople = [...new Set([...findByIds(people, initialIds), ...recentPeople])].slice(0, columnCount - 1);
+  const shownPeople = new Set([...firstLinePeople, ...findByIds(people, selectedIds)]);
 
   function openSheet(): void {
     Keyboard.dismiss();
