@@ -9,6 +9,8 @@ const DATE_STYLES = {
   day: { day: 'numeric' },
   /** Sat */
   weekday: { weekday: 'short' },
+  /** J */
+  narrowMonth: { month: 'narrow' },
   /** Jan */
   month: { month: 'short' },
   /** January */

@@ -1,7 +1,116 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { Button } from '../components/common/Button';
+import { CompactEmptyState } from '../components/common/CompactEmptyState';
+import { HeaderTextButton } from '../components/common/HeaderTextButton';
 import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { SearchField } from '../components/common/SearchField';
+import { SearchFilterBar } from '../components/search/SearchFilterBar';
+import { SearchIntroduction } from '../components/search/SearchIntroduction';
+import { SearchResultList } from '../components/search/SearchResultList';
+import { listMomentYears } from '../domain/momentCounts';
+import { listPlaceSuggestions } from '../domain/placeSuggestions';
+import {
+  EMPTY_FILTERS,
+  hasFilters,
+  parseSearchTerms,
+  searchMoments,
+  searchPeople,
+  type SearchCriteria,
+  type SearchFilters,
+} from '../domain/search';
+import { useJournal } from '../hooks/useJournal';
+import { useSearchIndex } from '../hooks/useSearchIndex';
+import { SPACING } from '../theme/layout';
+import type { ScreenProps } from '../types/navigation';
 
-export function SearchScreen(): ReactNode {
-  return <Screen title="Search" exitButton="back" />;
+export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactNode {
+  const journal = useJournal();
+  const { index, isIndexing } = useSearchIndex(journal.months);
+  const [criteria, setCriteria] = useState<SearchCriteria>({
+    query: params?.query ?? '',
+    filters: { ...EMPTY_FILTERS, years: params ? [params.year] : [] },
+  });
+  const isFiltered = hasFilters(criteria.filters);
+  const hasCriteria = isFiltered || parseSearchTerms(criteria.query).length > 0;
+  const moments = hasCriteria ? searchMoments(index, journal, criteria) : [];
+  // Filters describe moments, so no person can pass one.
+  const people = isFiltered ? [] : searchPeople(journal.people, criteria.query);
+  const recentPlaceNames = listPlaceSuggestions(journal.months, '');
+
+  const setQuery = (query: string): void => setCriteria({ ...criteria, query });
+  const setFilters = (filters: SearchFilters): void => setCriteria({ ...criteria, filters });
+  const clearFilters = (): void => setFilters(EMPTY_FILTERS);
+
+  function openPerson(personId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('PersonProfile', { personId });
+  }
+
+  function openMoment(momentId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('MomentDetail', { momentId });
+  }
+
+  function renderBody(): ReactNode {
+    if (!hasCriteria) {
+      return (
+        <ScrollContent>
+          <SearchIntroduction recentPlaceNames={recentPlaceNames} onSelectPlace={setQuery} />
+        </ScrollContent>
+      );
+    }
+    if (moments.length === 0 && people.length === 0 && !isIndexing) {
+      const message = isFiltered ? 'Nothing matches with these filters.' : 'Check the spelling, or try fewer words.';
+      return (
+        <ScrollContent>
+          <CompactEmptyState icon="search-outline" title="No moments found" message={message}>
+            {isFiltered && <Button label="Clear filters" variant="secondary" isCompact onPress={clearFilters} />}
+          </CompactEmptyState>
+        </ScrollContent>
+      );
+    }
+    return (
+      <SearchResultList
+        journal={journal}
+        criteria={criteria}
+        people={people}
+        moments={moments}
+        isIncomplete={isIndexing}
+        onOpenPerson={openPerson}
+        onOpenMoment={openMoment}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Search"
+      exitButton="back"
+      trailing={isFiltered && <HeaderTextButton label="Reset" onPress={clearFilters} />}
+    >
+      <View style={styles.controls}>
+        <SearchField
+          label="Search your journal"
+          autoFocus={!params}
+          autoCapitalize="none"
+          value={criteria.query}
+          onChangeText={setQuery}
+        />
+        <SearchFilterBar
+          filters={criteria.filters}
+          people={journal.people}
+          years={listMomentYears(journal.months)}
+          onChange={setFilters}
+        />
+      </View>
+      {renderBody()}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+});

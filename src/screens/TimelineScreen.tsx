@@ -10,13 +10,17 @@ import { EventSection } from '../components/plan/EventSection';
 import { ADD_BUTTON_SIZE, AddMomentButton } from '../components/timeline/AddMomentButton';
 import { EmptyTimeline } from '../components/timeline/EmptyTimeline';
 import { JumpToDayButton } from '../components/timeline/JumpToDayButton';
+import { OnThisDayCard } from '../components/timeline/OnThisDayCard';
 import { TimelineWeek } from '../components/timeline/TimelineWeek';
 import { useToday } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
+import { getWeekStart } from '../domain/calendar';
 import { listMonthShards } from '../domain/momentQueries';
+import { listOnThisDayMoments } from '../domain/onThisDay';
 import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../domain/timeline';
 import { useUpcomingEvents } from '../hooks/useEventSections';
 import { useJournal } from '../hooks/useJournal';
+import { useSettings } from '../hooks/useSettings';
 import { SPACING } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
 import type { CalendarDate } from '../types/time';
@@ -26,6 +30,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
   const today = useToday();
   const { weekStartsOn } = useLocale();
   const upcomingEvents = useUpcomingEvents();
+  const [, saveSettings] = useSettings();
   const hasMoments = listMonthShards(journal.months).length > 0;
   const weekStarts = listTimelineWeeks(journal.months, today, weekStartsOn);
 
@@ -35,12 +40,21 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
   function renderWeek({ item: weekStart, index }: { item: CalendarDate; index: number }): ReactElement {
     const olderWeekStart = weekStarts[index + 1];
     return (
-      <TimelineWeek
-        weekStart={weekStart}
-        days={listTimelineDays(journal, weekStart, today)}
-        emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
-        onOpenDay={openDay}
-      />
+      <>
+        <TimelineWeek
+          weekStart={weekStart}
+          days={listTimelineDays(journal, weekStart, today)}
+          emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
+          onOpenDay={openDay}
+        />
+        {weekStart === getWeekStart(today, weekStartsOn) && (
+          <OnThisDayCard
+            moments={listOnThisDayMoments(journal, today)}
+            onOpenMoment={(momentId) => navigation.navigate('MomentDetail', { momentId })}
+            onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
+          />
+        )}
+      </>
     );
   }
 

@@ -13,6 +13,8 @@ export const LIGHT_COLORS = {
   accentTint: '#E7EDE3',
   danger: '#B3403A',
   dangerTint: '#FBEBE9',
+  /** The background of a search match. */
+  highlight: '#FBE7A8',
   switchTrack: '#CBD0C6',
   switchThumb: '#FFFFFF',
   /** Text and icons over a photo, `scrim` or `mediaBackground`. */
@@ -37,6 +39,7 @@ export const DARK_COLORS: Colors = {
   accentTint: '#283125',
   danger: '#F2938C',
   dangerTint: '#382220',
+  highlight: '#574A1C',
   switchTrack: '#454C45',
 };
 
@@ -71,6 +74,15 @@ export const MOOD_COLORS: Record<Mood, string> = {
   3: '#D9DDB8',
   4: '#BBD8A4',
   5: '#F5D27A',
+};
+
+/** The hues of `MOOD_COLORS` at a higher saturation, because the pastels look alike in a 9 pt square. */
+export const MOOD_CHART_COLORS: Record<Mood, string> = {
+  1: '#7583B8',
+  2: '#7DB8CC',
+  3: '#C9CE8C',
+  4: '#6FAE63',
+  5: '#F2B936',
 };
 
 export const MOOD_FEATURE_COLOR = '#2F352F';

@@ -26,13 +26,15 @@ export type RouteParams = {
   Reels: undefined;
   Profile: undefined;
   Day: { date: CalendarDate };
-  Search: undefined;
+  /** The initial query and year filter. */
+  Search: { query: string; year: number } | undefined;
   MomentDetail: { momentId: string };
   MomentEdit: MomentEditParams;
   PhotoViewer: { momentId: string; photoIndex: number };
   FilmSearch: undefined;
   PersonProfile: { personId: string };
-  PersonEdit: { personId?: string };
+  /** `name` is the initial name of a new person. */
+  PersonEdit: { personId?: string; name?: string };
   PersonMerge: { personId: string };
   PlanDetail: { planId: string };
   /** `id` is the plan or reminder to edit. `personId` and `date` are initial values of a new one. */

@@ -19,17 +19,20 @@ interface DatedRowProps {
   /** The weekday or month above the day of the month. */
   dateCaption: string;
   dayOfMonth: number;
+  /** Shown below the day, in a list that mixes years. */
+  year?: number;
   isToday?: boolean;
   types: readonly MomentType[];
   title: ReactNode;
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   photo?: Photo;
   onPress: () => void;
 }
 
 /** The row for a day on the Timeline and for a moment in any other list. */
 export function DatedRow(props: DatedRowProps): ReactNode {
-  const { label, dateCaption, dayOfMonth, isToday, types, title, subtitle, photo, onPress } = props;
+  const { label, dateCaption, dayOfMonth, year, isToday, types, title, subtitle, subtitleLineCount, photo, onPress } = props;
   const { width, fontScale } = useWindowDimensions();
   const fullSizeBadgeCount = width / fontScale >= MIN_WIDTH_FOR_TWO_BADGES ? 2 : 1;
   const hasSmallBadges = types.length > fullSizeBadgeCount;
@@ -46,6 +49,11 @@ export function DatedRow(props: DatedRowProps): ReactNode {
         <AppText variant="heading" color={isToday ? 'accent' : 'text'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {dayOfMonth}
         </AppText>
+        {year !== undefined && (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {year}
+          </AppText>
+        )}
       </View>
       <View style={[styles.badges, hasSmallBadges && styles.smallBadges]}>
         {types.slice(0, MAX_BADGE_COUNT).map((type, index) => (
@@ -57,7 +65,7 @@ export function DatedRow(props: DatedRowProps): ReactNode {
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="label" color="textMuted" numberOfLines={1}>
+          <AppText variant="label" color="textMuted" numberOfLines={subtitleLineCount ?? 1}>
             {subtitle}
           </AppText>
         )}

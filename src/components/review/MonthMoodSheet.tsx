@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../../contexts/LocaleContext';
+import { getDayOfMonth, getWeekStart, listWeekDates } from '../../domain/calendar';
+import { MOOD_LABELS } from '../../domain/momentWording';
+import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/moodCalendar';
+import { formatCount } from '../../domain/wording';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import type { CalendarDate } from '../../types/time';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { IconBadge } from '../common/IconBadge';
+import { Touchable } from '../common/Touchable';
+import { MoodFace } from '../moment/MoodFace';
+
+const FACE_SIZE = 32;
+
+interface MonthMoodSheetProps {
+  month: MoodMonth;
+  onOpenDay: (date: CalendarDate) => void;
+  onClose: () => void;
+}
+
+/** One month as a calendar of mood faces, which can be read without colour. */
+export function MonthMoodSheet({ month, onOpenDay, onClose }: MonthMoodSheetProps): ReactNode {
+  const locale = useLocale();
+  const firstWeekDates = listWeekDates(getWeekStart(month.firstDate, locale.weekStartsOn));
+  const leadingDates = firstWeekDates.slice(0, countLeadingCells(month, locale.weekStartsOn));
+
+  function renderDay({ date, momentCount, mood }: MoodDay): ReactNode {
+    const dayNumber = (
+      <AppText
+        variant={momentCount > 0 ? 'captionStrong' : 'caption'}
+        color={momentCount > 0 ? 'text' : 'textMuted'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {getDayOfMonth(date)}
+      </AppText>
+    );
+    if (momentCount === 0) {
+      return (
+        <View key={date} aria-hidden style={[styles.cell, styles.day]}>
+          {dayNumber}
+        </View>
+      );
+    }
+    const moodLabel = mood ? MOOD_LABELS[mood] : 'No mood';
+    const label = `${locale.formatDate(date, 'long')}, ${moodLabel}, ${formatCount(momentCount, 'moment')}`;
+    return (
+      <Touchable key={date} label={label} onPress={() => onOpenDay(date)} style={[styles.cell, styles.day]}>
+        {dayNumber}
+        {mood ? <MoodFace mood={mood} size={FACE_SIZE} /> : <IconBadge icon="checkmark" size={FACE_SIZE} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <BottomSheet title={locale.formatDateWithYear(month.firstDate, 'longMonth')} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.calendar}>
+        {firstWeekDates.map((date) => (
+          <View key={date} aria-hidden style={[styles.cell, styles.weekday]}>
+            <AppText variant="captionStrong" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {locale.formatDateWithoutYear(date, 'weekday')}
+            </AppText>
+          </View>
+        ))}
+        {leadingDates.map((date) => (
+          <View key={date} style={styles.cell} />
+        ))}
+        {month.days.map(renderDay)}
+      </ScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding leaves 44 pt for each day on a 320 pt screen.
+  calendar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 5 },
+  // Just under a seventh, so that rounding never wraps the last day of a week.
+  cell: { width: '14.2%', alignItems: 'center' },
+  weekday: { minHeight: 28 },
+  day: { minHeight: 58, gap: 2 },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../contexts/LocaleContext';
+import { getDayOfMonth, getYear } from '../../domain/calendar';
+import { formatMomentTitle } from '../../domain/momentWording';
+import { formatSearchResult } from '../../domain/searchWording';
+import { getCalendarDate } from '../../domain/timestamps';
+import type { MomentDetails } from '../../types/journal';
+import { DatedRow } from '../moment/DatedRow';
+import { HighlightedText } from './HighlightedText';
+
+const EXCERPT_LINE_COUNT = 3;
+
+interface SearchResultRowProps {
+  details: MomentDetails;
+  terms: readonly string[];
+  onPress: () => void;
+}
+
+export function SearchResultRow({ details, terms, onPress }: SearchResultRowProps): ReactNode {
+  const locale = useLocale();
+  const date = getCalendarDate(details.moment.startAt);
+  const { title, subtitle } = formatSearchResult(details, terms);
+  const spokenParts = [formatMomentTitle(details), locale.formatDateWithYear(date, 'longMonthDay'), subtitle];
+  return (
+    <DatedRow
+      label={spokenParts.filter(Boolean).join(', ')}
+      dateCaption={locale.formatDateWithoutYear(date, 'month')}
+      dayOfMonth={getDayOfMonth(date)}
+      year={getYear(date)}
+      types={[details.moment.type]}
+      title={<HighlightedText text={title} terms={terms} />}
+      subtitle={subtitle !== '' && <HighlightedText text={subtitle} terms={terms} />}
+      subtitleLineCount={EXCERPT_LINE_COUNT}
+      photo={details.photos[0]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '../../contexts/ClockContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { getYear } from '../../domain/calendar';
+import { formatMomentSummary, formatMomentTitle } from '../../domain/momentWording';
+import { formatElapsedTime } from '../../domain/onThisDay';
+import { joinDetails } from '../../domain/wording';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import type { MomentDetails } from '../../types/journal';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { MediaImage } from '../common/MediaImage';
+import { Touchable } from '../common/Touchable';
+import { MomentTypeBadge } from '../moment/MomentTypeBadge';
+import { YearChips } from '../story/YearChips';
+
+interface OnThisDayCardProps {
+  /** At most one for each year, newest first. Without any, nothing is rendered. */
+  moments: readonly MomentDetails[];
+  onOpenMoment: (momentId: string) => void;
+  onDismiss: () => void;
+}
+
+export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCardProps): ReactNode {
+  const { colors } = useTheme();
+  const today = useToday();
+  const [selectedYear, setSelectedYear] = useState<number>();
+  const details =
+    moments.find(({ moment }) => getYear(moment.startAt) === selectedYear) ??
+    moments.find(({ photos }) => photos.length > 0) ??
+    moments[0];
+  if (!details) {
+    return null;
+  }
+
+  const { moment } = details;
+  const [photo] = details.photos;
+  const elapsedTime = formatElapsedTime(moment, today);
+  const title = formatMomentTitle(details);
+  const summary = formatMomentSummary(details);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.clip}>
+        <Touchable label={`On this day, ${elapsedTime}, ${title}`} onPress={() => onOpenMoment(moment.id)}>
+          {photo && (
+            <>
+              <MediaImage mediaPath={photo.localUri} style={StyleSheet.absoluteFill} />
+              <LinearGradient colors={[colors.clearScrim, colors.scrim]} style={styles.scrimRamp} />
+            </>
+          )}
+          <View style={[styles.caption, photo ? { backgroundColor: colors.scrim } : styles.captionWithoutPhoto]}>
+            {!photo && <MomentTypeBadge type={moment.type} size={44} />}
+            <View style={styles.texts}>
+              <AppText variant="captionStrong" color={photo ? 'onMedia' : 'accent'}>
+                {joinDetails('On this day', elapsedTime)}
+              </AppText>
+              <AppText variant={photo ? 'heading' : 'bodyStrong'} color={photo ? 'onMedia' : 'text'} numberOfLines={2}>
+                {title}
+              </AppText>
+              {!photo && Boolean(summary) && (
+                <AppText variant="label" color="textMuted" numberOfLines={2}>
+                  {summary}
+                </AppText>
+              )}
+            </View>
+          </View>
+        </Touchable>
+        {moments.length > 1 && (
+          <View style={styles.years}>
+            <YearChips
+              years={moments.map((candidate) => getYear(candidate.moment.startAt))}
+              selectedYear={getYear(moment.startAt)}
+              onChange={setSelectedYear}
+            />
+          </View>
+        )}
+      </View>
+      <View style={styles.dismissButton}>
+        <IconButton icon="close" label="Hide On this day for today" isOverMedia={Boolean(photo)} onPress={onDismiss} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, marginTop: SPACING.xs, marginBottom: SPACING.md },
+  clip: { overflow: 'hidden', borderRadius: RADIUS.card - 1 },
+  scrimRamp: { height: 64, marginTop: 60 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+  captionWithoutPhoto: { paddingTop: SPACING.lg, paddingRight: MIN_TOUCH_SIZE },
+  texts: { flex: 1, gap: 2 },
+  years: { paddingLeft: SPACING.lg, paddingRight: SPACING.gutter, paddingVertical: SPACING.xs },
+  dismissButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});
