@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
 import type { StorageUsage } from '../domain/backup/storageUsage';
@@ -10,20 +10,18 @@ interface StorageMeasurement {
   hasFailed?: boolean;
 }
 
-/** Measures each time the screen gains focus. */
-export function useStorageUsage(): StorageMeasurement {
+/** Measures each time the screen gains focus, and on `refreshUsage`. */
+export function useStorageUsage(): StorageMeasurement & { refreshUsage: () => void } {
   const dependencies = useDependencies();
-  const isFocused = useIsFocused();
   const [measurement, setMeasurement] = useState<StorageMeasurement>({});
 
-  useEffect(() => {
-    if (isFocused) {
-      measureStorage(dependencies).then(
-        (usage) => setMeasurement({ usage }),
-        () => setMeasurement({ hasFailed: true }),
-      );
-    }
-  }, [dependencies, isFocused]);
+  const refreshUsage = useCallback(() => {
+    measureStorage(dependencies).then(
+      (usage) => setMeasurement({ usage }),
+      () => setMeasurement({ hasFailed: true }),
+    );
+  }, [dependencies]);
+  useFocusEffect(refreshUsage);
 
-  return measurement;
+  return { ...measurement, refreshUsage };
 }

@@ -33,7 +33,7 @@ export function ExportOverview({ counts, onExport }: ExportOverviewProps): React
           <ListRow
             icon="book-outline"
             title="Readable without Fondly"
-            subtitle="Unzip it and open index.html in any browser."
+            subtitle="Unzip it and open index.html to read each year in a browser."
           />
           <ListRow
             icon="key-outline"

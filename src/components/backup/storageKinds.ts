@@ -7,17 +7,17 @@ export const STORAGE_KIND_ROWS: Record<StorageKind, { icon: IconName; title: str
   photos: { icon: 'images', title: 'Photos', subtitle: 'Of moments and people' },
   reels: { icon: 'play-circle', title: 'Reels', subtitle: 'Videos you’ve saved' },
   posters: { icon: 'albums', title: 'Posters', subtitle: 'For stories and films' },
-  snapshot: { icon: 'shield-checkmark', title: 'Safety copy', subtitle: 'A spare of your words' },
-  temporary: { icon: 'hourglass', title: 'Temporary files', subtitle: 'Cleared automatically' },
+  snapshot: { icon: 'shield-checkmark', title: 'Safety copy', subtitle: 'A spare of all you’ve written' },
+  temporary: { icon: 'hourglass', title: 'Temporary files', subtitle: 'Copies made for sharing' },
 };
 
 export function getStorageKindColors({ colors, momentColors }: Theme, kind: StorageKind): ColorPair {
   const colorPairs: Record<StorageKind, ColorPair> = {
     photos: { foreground: colors.accent, tint: colors.accentTint },
     reels: momentColors.trip,
-    posters: momentColors.dinner,
+    posters: momentColors.game_night,
     snapshot: momentColors.other,
-    temporary: momentColors.game_night,
+    temporary: { foreground: colors.textMuted, tint: colors.border },
   };
   return colorPairs[kind];
 }

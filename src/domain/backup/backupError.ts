@@ -14,6 +14,7 @@ const PROBLEM_MESSAGES = {
   newerVersion: 'This backup was made by a newer version of Fondly. Update the app, then try again.',
   unsafePath: 'This backup points to files outside itself, so it isn’t safe to import.',
   remotePath: 'This backup points to files on the internet. Fondly only imports files that are inside the backup.',
+  valueTooLarge: 'Something in this journal is over one of Fondly’s limits.',
   documentTooLarge: 'This journal has more text than a backup can hold.',
   tooManyEntries: 'This journal has more files than a backup can hold.',
   entryTooLarge: 'One of this journal’s files is larger than a backup can hold.',
@@ -26,7 +27,8 @@ export class BackupError extends DisplayableError {
   readonly problem: BackupProblem;
 
   constructor(problem: BackupProblem, detail?: string) {
-    super(detail ? `${PROBLEM_MESSAGES[problem]} ${detail}` : PROBLEM_MESSAGES[problem]);
+    const explanation = detail ? `${PROBLEM_MESSAGES[problem]} ${detail}` : PROBLEM_MESSAGES[problem];
+    super(`${explanation}\n\nNothing on this phone has changed.`);
     this.problem = problem;
   }
 }

@@ -23,8 +23,7 @@ export function validateBackupDocument(value: unknown): BackupDocument {
   }
   const { data: backup, error } = backupDocumentSchema.safeParse(value, { reportInput: true });
   if (error) {
-    const { path = [], input } = error.issues[0] ?? {};
-    throw new BackupError(classifyInvalidField(path.at(-1), input), describeLocation(path));
+    throw convertSchemaError(error);
   }
   assertReferentialIntegrity(backup);
   assertNoReservedPath(backup);
@@ -37,6 +36,15 @@ function parseJson(bytes: Uint8Array): unknown {
   } catch {
     throw new BackupError('invalidJson');
   }
+}
+
+function convertSchemaError({ issues: [issue] }: z.ZodError): BackupError {
+  const location = describeLocation(issue?.path ?? []);
+  if (issue?.code === 'too_big') {
+    const limit = issue.maximum.toLocaleString('en') + (issue.origin === 'string' ? ' characters' : '');
+    return new BackupError('valueTooLarge', `The limit is ${limit}. ${location}`);
+  }
+  return new BackupError(classifyInvalidField(issue?.path.at(-1), issue?.input), location);
 }
 
 /** Only selects the message: the schema has already rejected `value`. */

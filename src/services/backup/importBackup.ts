@@ -58,17 +58,19 @@ async function getPreviousJournal(dependencies: Dependencies): Promise<Journal> 
 
 async function extractMediaFiles(
   files: FileStore,
-  { archivePath, mediaEntries }: InspectedBackup,
+  { archivePath, mediaEntries, totalByteCount }: InspectedBackup,
   journal: Journal,
   options: TaskOptions,
 ): Promise<void> {
   const mediaPathsByEntryName = new Map(mediaEntries.map((entry) => [entry.entryName, entry.mediaPath]));
-  const trackProgress = createProgressTracker(sumByteCounts(mediaEntries), options);
+  const trackProgress = createProgressTracker(totalByteCount, options);
 
   await visitArchiveEntries(files, archivePath, async (entry) => {
     const mediaPath = mediaPathsByEntryName.get(entry.name);
     if (mediaPath === undefined) {
-      return trackProgress(0);
+      // Read only for its CRC. It could be a photo whose name is damaged.
+      await entry.readChunks((chunk) => trackProgress(chunk.length));
+      return;
     }
     const targetFile = await files.openWriter(resolveMediaPath(journal, mediaPath));
     try {

@@ -15,6 +15,8 @@ export interface InspectedBackup {
   archivePath: FilePath;
   backup: BackupDocument;
   documentByteCount: number;
+  /** The uncompressed size of all entries. */
+  totalByteCount: number;
   /** The archive entries that a record refers to. No other entry is ever extracted. */
   mediaEntries: { entryName: string; mediaPath: string; byteCount: number }[];
   /** Files that a record refers to and that are not in the archive. */
@@ -42,7 +44,7 @@ export async function deletePickedArchive({ files }: Dependencies): Promise<void
   await Promise.allSettled([files.deleteFile(PICKED_ARCHIVE_PATH)]);
 }
 
-/** Validates the archive's structure, limits and `data.json`, and writes nothing. Extraction checks the media CRCs. */
+/** Validates the archive's structure, limits and `data.json`, and writes nothing. Extraction checks the other CRCs. */
 export async function inspectBackup(
   { files }: Dependencies,
   archivePath: FilePath,
@@ -63,8 +65,14 @@ export async function inspectBackup(
     const byteCount = byteCountsByEntryName.get(entryName);
     return byteCount === undefined ? [] : { entryName, mediaPath, byteCount };
   });
-  const missingFileCount = mediaPaths.length - mediaEntries.length;
-  return { archivePath, backup, documentByteCount: documentEntry.bytes.length, mediaEntries, missingFileCount };
+  return {
+    archivePath,
+    backup,
+    documentByteCount: documentEntry.bytes.length,
+    totalByteCount: [...byteCountsByEntryName.values()].reduce((total, byteCount) => total + byteCount),
+    mediaEntries,
+    missingFileCount: mediaPaths.length - mediaEntries.length,
+  };
 }
 
 async function indexArchive(files: FileStore, archivePath: FilePath, options: TaskOptions): Promise<ArchiveIndex> {

@@ -1,4 +1,5 @@
 import { backupDocumentSchema, toBackupDocument, toJournal } from '../../domain/backup/backupDocument';
+import { EMPTY_JOURNAL } from '../../domain/journal';
 import { memoizeByReference } from '../../domain/memoize';
 import { createTaskQueue, type EnqueueTask } from '../../domain/taskQueue';
 import { toTimestamp } from '../../domain/timestamps';
@@ -35,12 +36,13 @@ export async function readSnapshot({ files }: Dependencies): Promise<Snapshot | 
 }
 
 /** Writes a snapshot of the current revision unless one exists, and only then deletes the older ones. */
-export function refreshSnapshot({ files, storage, journalStore }: Dependencies): Promise<void> {
+export function refreshSnapshot({ files, storage, system, journalStore }: Dependencies): Promise<void> {
   const enqueueTask = getSnapshotQueue(journalStore);
   return enqueueTask(async () => {
-    const revisionId = await storage.getItem(CURRENT_REVISION_KEY);
+    // If storage has reset itself since the last commit, the journal in memory is the only copy.
+    const revisionId = (await storage.getItem(CURRENT_REVISION_KEY)) ?? system.createId();
     const { status, journal } = journalStore.getState();
-    if (status !== 'ready' || revisionId === null) {
+    if (status !== 'ready' || journal === EMPTY_JOURNAL) {
       return;
     }
     const currentPath: FilePath = `${SNAPSHOT_DIRECTORY}/${journal.mediaDirectoryName}.${revisionId}.json`;

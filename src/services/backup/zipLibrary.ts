@@ -16,7 +16,7 @@ export async function loadZipLibrary(): Promise<ZipLibrary> {
 export function createZipSource(zip: ZipLibrary, file: RandomAccessReader): ZipModule.Reader<RandomAccessReader> {
   const source = new zip.Reader(file);
   source.size = file.byteCount;
-  // A damaged header can ask for gigabytes, which a native file handle would try to allocate.
+  // A damaged header can ask for gigabytes, which a file handle may try to allocate.
   source.readUint8Array = (offset, length) =>
     file.readBytes(offset, Math.max(0, Math.min(length, file.byteCount - offset)));
   return source;

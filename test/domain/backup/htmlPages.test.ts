@@ -1,0 +1,46 @@
+import { buildHtmlPages } from '../../../src/domain/backup/htmlPages';
+import { createDateFormatter } from '../../../src/domain/dateFormatter';
+import { FULL_JOURNAL } from '../../support/backup';
+import { buildFilm, buildJournal, buildMoment, buildPerson, type JournalContent } from '../../support/builders';
+
+function renderPages(content: JournalContent) {
+  const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: true }, 2027);
+  return Object.fromEntries(buildHtmlPages(buildJournal(content), formatter).map((page) => [page.fileName, page.html]));
+}
+
+it('lists the moments of a year by month, earliest first', () => {
+  const headings = renderPages(FULL_JOURNAL)['2026.html'].match(/[^>]+(?=<\/h[123]>)/g);
+
+  expect(headings).toEqual(['2026', 'March', 'Coffee', 'December', 'Movie night']);
+});
+
+it.each([
+  ['2027.html', 'Dinner · Osteria'],
+  ['2027.html', 'Friday, January 8, 19:00 · Mood: Good'],
+  ['2027.html', 'With Sam, Zoë'],
+  ['2026.html', 'Saturday, March 14, 08:30'],
+  ['2026.html', 'Film: Alien · 1979'],
+  ['index.html', 'Birthday: February 29'],
+  ['index.html', 'No mushrooms 🍄'],
+])('shows in %s: %s', (fileName, text) => {
+  expect(renderPages(FULL_JOURNAL)[fileName]).toContain(`>${text}<`);
+});
+
+it('links only to files in the archive', () => {
+  const urls = renderPages(FULL_JOURNAL)['2027.html'].match(/(?<=(href|src)=")[^"]+/g);
+
+  expect([...new Set(urls)]).toEqual(['index.html', '2026.html', '2027.html', 'photos/a.jpg', 'photos/b.jpg']);
+});
+
+it('escapes every text that the user typed', () => {
+  const markup = '<b class="x">Tom & Jerry</b>';
+
+  const pages = renderPages({
+    people: [buildPerson({ id: 'tom', name: markup, nickname: markup, notes: markup })],
+    films: [buildFilm({ title: markup })],
+    moments: [buildMoment({ personIds: ['tom'], placeName: markup, note: markup, filmId: '348' })],
+  });
+
+  expect(Object.values(pages).join()).not.toContain('<b class');
+  expect(pages['2027.html']).toContain('&#60;b class=&#34;x&#34;&#62;Tom &#38; Jerry&#60;/b&#62;');
+});

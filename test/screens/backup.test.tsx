@@ -1,0 +1,298 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { screen } from '@testing-library/react-native';
+
+import { listMoments } from '../../src/domain/momentQueries';
+import { createDependenciesWithFiles, FULL_JOURNAL, readDeviceContent, selectDocument } from '../support/backup';
+import { buildMoment } from '../support/builders';
+import { createDevice, readStoredJournal } from '../support/device';
+import { advanceTime, changeAppState, launchAppOn, pressButton, pressControl, relaunchApp } from '../support/renderApp';
+
+/** Holds 2 moments. Only its person `sam` has alerts. */
+const ARCHIVE = readFileSync(join(__dirname, '../fixtures/v1/backup.zip'));
+const ALERT_SYNC_DELAY_MS = 500;
+
+async function openProfile(content = FULL_JOURNAL) {
+  const device = await createDependenciesWithFiles(content);
+  await launchAppOn(device);
+  await pressControl('tab', 'Profile');
+  return device;
+}
+
+async function startExport() {
+  await pressButton(/^Export backup/);
+  await pressButton('Create backup');
+}
+
+async function chooseArchive(device) {
+  await selectDocument(device, ARCHIVE);
+  await pressButton(/^Import backup/);
+  await pressButton('Choose backup file');
+}
+
+/** Blocks the opening of every file for writing. Returns the function that unblocks it. */
+function blockFileWriters({ files }) {
+  const { openWriter } = files;
+  let unblock;
+  const unblocked = new Promise((resolve) => (unblock = resolve));
+  files.openWriter = (path) => unblocked.then(() => openWriter(path));
+  return unblock;
+}
+
+async function countStoredMoments(device) {
+  return listMoments((await readStoredJournal(device)).months).length;
+}
+
+async function listAlertTargetIds(device) {
+  await advanceTime(ALERT_SYNC_DELAY_MS);
+  return [...new Set((await device.notifications.listPendingAlerts()).map((alert) => alert.target.id))];
+}
+
+describe('export', () => {
+  it('shares a dated archive, then asks whether it was saved before recording the date', async () => {
+    const device = await openProfile();
+
+    await startExport();
+
+    expect(device.sharing.sharedFiles).toEqual([
+      { path: 'temp/export/Fondly-backup-2027-01-09.zip', mimeType: 'application/zip' },
+    ]);
+    expect(screen.getByText('Did you save the file?')).toBeOnTheScreen();
+    expect((await readStoredJournal(device)).settings.lastBackupAt).toBeUndefined();
+  });
+
+  it('replaces the backup reminder with the date once the user confirms', async () => {
+    await openProfile({ moments: [buildMoment({ createdAt: '2026-12-01T10:00:00Z' })] });
+    await pressButton('Back up now');
+    await pressButton('Create backup');
+
+    await pressButton('Yes, it’s saved');
+
+    expect(screen.getByText('Last exported Jan 9')).toBeOnTheScreen();
+    expect(screen.queryByText('Time for a backup')).not.toBeOnTheScreen();
+  });
+
+  it('reports a missing file', async () => {
+    const device = await openProfile();
+    await device.files.deleteFile('data/media/photos/a.jpg');
+
+    await startExport();
+
+    expect(screen.getByText('1 file is missing')).toBeOnTheScreen();
+  });
+
+  it('shows progress and keeps the screen awake while it runs', async () => {
+    const device = await openProfile();
+    blockFileWriters(device);
+
+    await startExport();
+
+    expect(screen.getByRole('progressbar', { name: 'Exporting' })).toBeOnTheScreen();
+    expect(device.system.isKeepAwakeEnabled).toBe(true);
+  });
+
+  it('shares nothing and shows no error after Cancel', async () => {
+    const device = await openProfile();
+    const unblock = blockFileWriters(device);
+    await startExport();
+
+    await pressButton('Cancel');
+    unblock();
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Create backup' })).toBeOnTheScreen();
+    expect(device.sharing.sharedFiles).toEqual([]);
+    expect(device.dialogs.requests).toEqual([]);
+  });
+
+  it('asks before going back stops it', async () => {
+    const device = await openProfile();
+    blockFileWriters(device);
+    device.dialogs.isConfirmed = false;
+    await startExport();
+
+    await pressButton('Back');
+
+    expect(device.dialogs.requests).toMatchObject([{ title: 'Stop exporting?' }]);
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+});
+
+describe('import', () => {
+  it('shows the backup’s date, and its counts beside the current ones', async () => {
+    await chooseArchive(await openProfile());
+
+    expect(screen.getByText('Backup from Jan 9, 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Moments: 2 in the backup, 3 on this phone')).toBeOnTheScreen();
+  });
+
+  it('keeps the journal when the user declines to replace it', async () => {
+    const device = await openProfile();
+    device.dialogs.isConfirmed = false;
+    await chooseArchive(device);
+
+    await pressButton('Import');
+
+    expect(device.dialogs.requests).toMatchObject([{ title: 'Replace your journal?' }]);
+    expect(await countStoredMoments(device)).toBe(3);
+  });
+
+  it('rebuilds the alerts from the imported journal', async () => {
+    const device = await openProfile();
+    expect(await listAlertTargetIds(device)).toContain('ramen');
+    await chooseArchive(device);
+
+    await pressButton('Import');
+
+    expect(await listAlertTargetIds(device)).toEqual(['sam']);
+  });
+
+  it('deletes its copy of the archive when the user leaves', async () => {
+    const device = await openProfile();
+    await chooseArchive(device);
+
+    await pressButton('Back');
+
+    expect(await device.files.listFiles('temp')).toEqual([]);
+  });
+});
+
+describe('storage', () => {
+  it('shows the size of each kind', async () => {
+    const device = await openProfile();
+    await device.files.writeFile('data/media/reels/reel.mp4', new Uint8Array(2_500_000));
+
+    await pressButton(/^Storage used/);
+
+    expect(screen.getByText('2.5 MB')).toBeOnTheScreen();
+    expect(screen.getByText('64 GB free on this phone')).toBeOnTheScreen();
+  });
+
+  it('clears temporary files on request', async () => {
+    const device = await openProfile();
+    await device.files.writeFile('temp/export/backup.zip', new Uint8Array(2_500_000));
+    await pressButton(/^Storage used/);
+
+    await pressButton('Clear temporary files');
+
+    expect(screen.getByText('1 KB used')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when it cannot be measured', async () => {
+    const device = await openProfile();
+    jest.spyOn(device.files, 'getDirectoryByteCount').mockRejectedValueOnce(new Error('EIO'));
+    await pressButton(/^Storage used/);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('1 KB used')).toBeOnTheScreen();
+  });
+
+  it('cleans up a few seconds after launch', async () => {
+    const device = await createDevice(FULL_JOURNAL);
+    device.files.entries.set('temp/export/old.zip', { bytes: new Uint8Array(), modifiedAtMs: 0 });
+    await launchAppOn(device);
+
+    await advanceTime(5000);
+
+    expect(await device.files.listFiles('temp')).toEqual([]);
+  });
+
+  it('erases the journal and its pending alerts', async () => {
+    const device = await openProfile();
+    expect(await listAlertTargetIds(device)).toContain('ramen');
+
+    await pressButton('Erase everything');
+
+    expect(screen.getByText('No moments yet')).toBeOnTheScreen();
+    expect(await listAlertTargetIds(device)).toEqual([]);
+  });
+
+  it('erases nothing without confirmation', async () => {
+    const device = await openProfile();
+    device.dialogs.isConfirmed = false;
+
+    await pressButton('Erase everything');
+
+    expect(await countStoredMoments(device)).toBe(3);
+  });
+});
+
+describe('recovery', () => {
+  async function launchWithFailingFirstRead() {
+    const device = await createDevice({ moments: Array.from({ length: 400 }, () => buildMoment()) });
+    jest.spyOn(device.storage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    const storedValues = new Map(device.storage.values);
+    await launchAppOn(device);
+    return { device, storedValues };
+  }
+
+  async function launchAfterStorageReset(content = FULL_JOURNAL) {
+    const device = await createDependenciesWithFiles(content);
+    await launchAppOn(device);
+    await changeAppState('background');
+    device.storage.values.clear();
+    await relaunchApp(device);
+    return device;
+  }
+
+  it('writes nothing when the first read fails, so the next launch has all 400 moments', async () => {
+    const { device, storedValues } = await launchWithFailingFirstRead();
+
+    await advanceTime(10_000);
+    await changeAppState('background');
+
+    expect(screen.getByText('Your journal didn’t open')).toBeOnTheScreen();
+    expect(device.storage.values).toEqual(storedValues);
+    expect(device.files.entries.size).toBe(0);
+    expect(await countStoredMoments(device)).toBe(400);
+  });
+
+  it('opens the journal when a retry succeeds', async () => {
+    await launchWithFailingFirstRead();
+
+    await pressButton('Try again');
+    await pressControl('tab', 'Profile');
+
+    expect(screen.getByText('400')).toBeOnTheScreen();
+  });
+
+  it('says so when a retry fails', async () => {
+    const device = await launchAfterStorageReset();
+
+    await pressButton('Try again');
+
+    expect(device.dialogs.requests).toMatchObject([{ title: 'It still won’t open' }]);
+  });
+
+  it('restores the snapshot, with its files and App lock, after storage resets', async () => {
+    const content = { ...FULL_JOURNAL, settings: { appLockEnabled: true } };
+    const device = await launchAfterStorageReset(content);
+
+    await pressButton(/^Restore safety copy, Jan 9, 12:00\sPM · 3 moments$/);
+
+    expect(await readDeviceContent(device)).toEqual(
+      await readDeviceContent(await createDependenciesWithFiles(content)),
+    );
+  });
+
+  it('imports a backup', async () => {
+    const device = await launchAfterStorageReset();
+    await chooseArchive(device);
+
+    await pressButton('Import');
+
+    expect(screen.getByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
+    expect(await countStoredMoments(device)).toBe(2);
+  });
+
+  it('offers nothing destructive for a journal from a newer version', async () => {
+    const device = await createDevice();
+    device.storage.values.set('currentRevisionId', 'next').set('manifest:next', '{"schemaVersion":2}');
+
+    await launchAppOn(device);
+
+    expect(screen.getByText('Update Fondly to continue')).toBeOnTheScreen();
+    expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
+  });
+});
