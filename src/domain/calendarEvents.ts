@@ -24,14 +24,12 @@ export function listUpcomingEvents(journal: Journal, now: Date): CalendarEvent[]
   return [...plans.map(toPlanEvent), ...[...reminderEvents, ...personEvents].sort(compareByDate)];
 }
 
-/** Includes the reminders of a muted person, so that they stay editable. Omits the anniversary. */
+/** Returns plans, then reminders. A muted person's are included, so that they stay editable. */
 export function listEventsWithPerson(journal: Journal, personId: string, now: Date): CalendarEvent[] {
   const today = toCalendarDate(now);
   const plans = listScheduledPlans(journal.plans).filter((plan) => plan.personIds.includes(personId));
   const reminders = journal.reminders.filter((reminder) => reminder.personId === personId);
-  const people = findByIds(journal.people, [personId]);
-  const birthdays = listPersonEvents({ ...journal, people }, today, now).filter((event) => event.kind === 'birthday');
-  return [...plans.map(toPlanEvent), ...[...listReminderEvents(reminders, today), ...birthdays].sort(compareByDate)];
+  return [...plans.map(toPlanEvent), ...listReminderEvents(reminders, today).sort(compareByDate)];
 }
 
 /** Includes cancelled plans. Omits done plans, which the day shows as moments. */

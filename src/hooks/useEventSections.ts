@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { EventSectionProps } from '../components/plan/EventSection';
 import { useNow, useToday } from '../contexts/ClockContext';
 import { listEventsOnDate, listEventsWithPerson, listUpcomingEvents } from '../domain/calendarEvents';
+import { removeRecord } from '../domain/records';
 import type { CalendarEvent } from '../types/calendarEvent';
 import type { Navigation } from '../types/navigation';
 import type { CalendarDate } from '../types/time';
@@ -30,10 +31,8 @@ export function usePersonEvents(personId: string): EventSectionProps {
   return {
     title: 'Coming up',
     events: listEventsWithPerson(journal, personId, now),
-    people: journal.people,
-    // The person's profile is already open, so their birthday leads to where it is edited.
-    onOpenEvent: (event) =>
-      event.kind === 'birthday' ? navigation.navigate('PersonEdit', { personId }) : openEvent(navigation, event),
+    people: removeRecord(journal.people, personId),
+    onOpenEvent: (event) => openEvent(navigation, event),
   };
 }
 

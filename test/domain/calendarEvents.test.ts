@@ -68,13 +68,13 @@ describe('listUpcomingEvents', () => {
 });
 
 describe('listEventsWithPerson', () => {
-  it('lists plans, the birthday and reminders, without the anniversary', () => {
+  it('lists the person’s plans, then their reminders', () => {
     const events = listEventsWithPerson(journal, 'sam', NOW);
 
-    expect(events.map(formatEventTitle)).toEqual(['Ramen', 'Sam’s birthday', 'Wedding day']);
+    expect(events.map(formatEventTitle)).toEqual(['Ramen', 'Wedding day']);
   });
 
-  it('keeps only the editable records of an archived person', () => {
+  it('keeps the plans and reminders of an archived person', () => {
     const events = listEventsWithPerson({ ...journal, people: [{ ...sam, archivedAt: sam.createdAt }] }, 'sam', NOW);
 
     expect(events.map(formatEventTitle)).toEqual(['Ramen', 'Wedding day']);

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import type { AlertTarget, NotificationPermission } from '../../src/types/adapters/notifications';
 import { listPendingTitles, waitForAlertSync } from '../support/alerts';
-import { buildPerson, buildPlan, buildReminder } from '../support/builders';
+import { buildMoment, buildPerson, buildPlan, buildReminder } from '../support/builders';
 import { createDevice, readStoredJournal } from '../support/device';
 import {
   advanceTime,
@@ -55,6 +55,35 @@ describe('sync', () => {
     await waitForAlertSync();
 
     expect(listPendingTitles(device)).toEqual(['Graduation', 'Ramen']);
+  });
+
+  it('cancels the reminder alert of a deleted person', async () => {
+    const device = await launchWithPermission('granted');
+    await tapAlert(device, { kind: 'person', id: 'sam' });
+    await pressButton('Edit');
+
+    await pressButton('Delete person');
+    await waitForAlertSync();
+
+    expect(listPendingTitles(device)).toEqual(['Ramen']);
+  });
+
+  it('removes every alert and prompt about a person whose alerts are switched off', async () => {
+    const device = await launchApp({
+      people: [buildPerson({ id: 'sam', birthday: '--01-14' })],
+      moments: [buildMoment({ startAt: '2025-01-15T19:00:00Z', personIds: ['sam'] })],
+    });
+    await waitForAlertSync();
+    await pressButton(/^Sam’s birthday/);
+    await pressButton('Edit');
+
+    await setSwitch('Alerts', false);
+    await pressButton('Save');
+    await pressButton('Back');
+    await waitForAlertSync();
+
+    expect(listPendingTitles(device)).toEqual([]);
+    expect(screen.queryByText(/birthday|anniversary/i)).toBeNull();
   });
 
   it.each(['scheduleAlert', 'listPendingAlerts'] as const)('saves a plan although %s rejects', async (methodName) => {
@@ -203,6 +232,17 @@ describe('taps', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+  });
+
+  it('keeps the notes being typed on a profile', async () => {
+    const device = await launchApp(CONTENT);
+    await tapAlert(device, { kind: 'person', id: 'sam' });
+    await enterText('Private notes', 'No mushrooms');
+
+    await tapAlert(device, { kind: 'plan', id: 'ramen' });
+
+    expect(screen.getByRole('heading', { name: 'Ramen' })).toBeVisible();
+    expect((await readStoredJournal(device)).people).toMatchObject([{ notes: 'No mushrooms' }]);
   });
 
   it('holds a tap until the open form closes', async () => {

@@ -14,7 +14,7 @@ const PAGE_SIZE = 30;
 
 export interface EventListProps {
   events: readonly CalendarEvent[];
-  /** Everyone in the journal. */
+  /** The people whose avatars a plan or reminder can show. */
   people: readonly Person[];
   isDateHidden?: boolean;
   onOpenEvent: (event: CalendarEvent) => void;

@@ -27,8 +27,13 @@ export function PlanOptions({ plan, isUpcoming, alertSummary, onReschedule, onCa
         />
       )}
       {plan.repeatYearly && <ListRow icon="repeat" title="Repeats yearly" />}
-      <ListRow icon="calendar-outline" title="Reschedule" onPress={onReschedule} />
-      <ListRow icon="close-circle-outline" title={isUpcoming ? cancelTitle : 'It didn’t happen'} onPress={onCancel} />
+      <ListRow icon="calendar-outline" title="Reschedule" trailing={false} onPress={onReschedule} />
+      <ListRow
+        icon="close-circle-outline"
+        title={isUpcoming ? cancelTitle : 'It didn’t happen'}
+        trailing={false}
+        onPress={onCancel}
+      />
     </RowGroup>
   );
 }
