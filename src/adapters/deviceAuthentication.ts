@@ -31,6 +31,7 @@ export function createDeviceAuthentication(): DeviceAuthentication {
 
     setAppSwitcherProtection(isEnabled) {
       if (Platform.OS === 'ios') {
+        // The blur appears without waiting for JavaScript, but only over the root view. `LockOverlay` covers modals.
         return isEnabled ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
       }
       // Sets FLAG_SECURE, which blanks the app switcher's preview and also blocks screenshots.

@@ -37,17 +37,14 @@ export function createTmdbFilmSource({
 }: TmdbOptions): FilmSource {
   return {
     async search(query, signal) {
-      const parameters = new URLSearchParams({ query });
-      const response = await sendRequest(`${apiBaseUrl}/search/movie?${parameters}`, {
-        headers: { Accept: 'application/json', Authorization: `Bearer ${token}` },
-        signal,
-      });
+      const url = `${apiBaseUrl}/search/movie?${new URLSearchParams({ query })}`;
+      const response = await sendRequest(url, signal, { Accept: 'application/json', Authorization: `Bearer ${token}` });
       const { results } = searchResponseSchema.parse(await response.json());
       return results.map((movie) => toSearchResult(movie, posterBaseUrl));
     },
 
     async fetchPoster(url) {
-      const response = await sendRequest(url, { signal: AbortSignal.timeout(FILM_REQUEST_TIMEOUT_MS) });
+      const response = await sendRequest(url, AbortSignal.timeout(FILM_REQUEST_TIMEOUT_MS));
       const contentType = response.headers.get('Content-Type');
       if (!response.body || !contentType?.startsWith('image/')) {
         throw new Error(`Poster response must be an image, got Content-Type ${contentType}`);
@@ -57,9 +54,13 @@ export function createTmdbFilmSource({
   };
 }
 
-async function sendRequest(url: string, options: RequestInit): Promise<Response> {
-  // Expo's fetch stores and sends cookies by default.
-  const response = await fetch(url, { ...options, credentials: 'omit' });
+async function sendRequest(url: string, signal: AbortSignal, headers: Record<string, string> = {}): Promise<Response> {
+  // By default Expo's fetch keeps cookies, and its native clients cache responses on disk.
+  const response = await fetch(url, {
+    signal,
+    credentials: 'omit',
+    headers: { ...headers, 'Cache-Control': 'no-store' },
+  });
   if (!response.ok) {
     throw new FilmRequestRefusedError(response.status);
   }

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionBar } from '../components/common/ActionBar';
 import { Button } from '../components/common/Button';
@@ -25,6 +26,7 @@ export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): Rea
   const [text, setText] = useState('');
   const [selectedResultId, setSelectedResultId] = useState<string>();
   const [searchState, retrySearch] = useFilmSearch(text);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const titleValidation = titleSchema.safeParse(text);
   const titleError = text.trim() === '' ? undefined : titleValidation.error?.issues[0]?.message;
 
@@ -38,7 +40,12 @@ export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): Rea
     }
   });
 
-  const inputProps = { value: text, onChangeText: setText, autoFocus: true, autoCapitalize: 'words' } as const;
+  function handleTextChange(changedText: string): void {
+    setText(changedText);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const inputProps = { value: text, onChangeText: handleTextChange, autoFocus: true, autoCapitalize: 'words' } as const;
   const buttonProps = { isDisabled: !titleValidation.success, onPress: () => attachFilm() };
 
   if (!dependencies.filmSource) {
@@ -59,7 +66,7 @@ export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): Rea
         <SearchField label="Film title" {...inputProps} />
         <FieldError message={titleError} />
       </View>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <FilmSearchContent
           state={searchState}
           savingResultId={isSaving ? selectedResultId : undefined}

@@ -31,7 +31,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
             <ListRow
               icon="images-outline"
               title="What you add and make"
-              subtitle="Films, reels, posters and copies of the photos you choose, without their location."
+              subtitle="Films, reels, posters and copies of your photos, without their location."
             />
           </RowGroup>
         </Section>

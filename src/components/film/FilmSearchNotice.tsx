@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
-import { SPACING } from '../../theme/layout';
 import type { FilmSearchFailure } from '../../types/filmSearch';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { IconBadge } from '../common/IconBadge';
+import { CompactEmptyState } from '../common/CompactEmptyState';
 
 type NoticeKind = FilmSearchFailure | 'noResults';
 
@@ -38,26 +35,10 @@ interface FilmSearchNoticeProps {
   onRetry?: () => void;
 }
 
-/** Shorter than an `EmptyState`, so that it stays in view above the keyboard. */
 export function FilmSearchNotice({ kind, onRetry }: FilmSearchNoticeProps): ReactNode {
-  const { icon, title, message } = NOTICES[kind];
   return (
-    <View aria-live="polite" style={styles.notice}>
-      <IconBadge icon={icon} size={56} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {message}
-        </AppText>
-      </View>
+    <CompactEmptyState {...NOTICES[kind]}>
       {onRetry && <Button label="Try again" icon="refresh" variant="secondary" isCompact onPress={onRetry} />}
-    </View>
+    </CompactEmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
-  texts: { width: '100%', maxWidth: 330, gap: SPACING.xs },
-});

@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { SPACING } from '../../theme/layout';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
@@ -17,6 +19,7 @@ interface LockScreenProps {
 
 export function LockScreen({ requiresAuthentication, onUnlock }: LockScreenProps): ReactNode {
   const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     // The keyboard stays above every overlay, and would type into the hidden form.
@@ -33,10 +36,17 @@ export function LockScreen({ requiresAuthentication, onUnlock }: LockScreenProps
           <EmptyState
             icons={['book', 'lock-closed', 'heart']}
             title={requiresAuthentication ? 'Fondly is locked' : 'Fondly'}
-            message="Your moments are for your eyes only."
+            message="Your moments are just for you."
           />
-          {requiresAuthentication && <Button label="Unlock" icon="lock-open-outline" onPress={onUnlock} />}
         </ScrollContent>
+        {requiresAuthentication && (
+          <Button
+            label="Unlock"
+            icon="lock-open-outline"
+            onPress={onUnlock}
+            style={{ marginHorizontal: SPACING.gutter, marginBottom: insets.bottom + SPACING.xl }}
+          />
+        )}
       </Screen>
     </LockOverlay>
   );
