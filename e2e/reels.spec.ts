@@ -55,7 +55,7 @@ test('check 9: person reel', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Reels' }).click();
   await locateButton(page, 'New reel').click();
-  await page.getByRole('radio', { name: 'A person' }).click();
+  await page.getByRole('radio', { name: 'Person' }).click();
   await page.getByRole('checkbox', { name: 'Sam' }).click();
   await locateButton(page, 'Preview').click();
   await locateButton(page, 'Save').click({ timeout: RENDER_TIMEOUT_MS });

@@ -64,7 +64,7 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactNode {
           <EmptyState
             icons={['images', 'play', 'heart']}
             title="No reels yet"
-            message="Turn your photos into a short film of one person, the last few weeks or a whole year."
+            message="Turn your photos into a short film of a friend, a few weeks or a year."
           >
             <Button icon="add" label="New reel" onPress={openReelForm} />
           </EmptyState>

@@ -5,12 +5,10 @@ import type { Dependencies } from './dependencies';
 /** Left free so that the journal can still be saved afterwards. */
 const RESERVED_BYTE_COUNT = 20_000_000;
 
-export const INSUFFICIENT_STORAGE_TITLE = 'Not enough space';
-
 export class InsufficientStorageError extends DisplayableError {
   constructor(missingByteCount?: number) {
     const amountText = missingByteCount === undefined ? 'some space' : `about ${formatByteCount(missingByteCount)}`;
-    super(`Free up ${amountText} on your phone, then try again.`, { title: INSUFFICIENT_STORAGE_TITLE });
+    super(`Free up ${amountText} on your phone, then try again.`, { title: 'Not enough space' });
   }
 }
 

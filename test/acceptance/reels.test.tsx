@@ -10,7 +10,7 @@ it('check 9: person reel', async () => {
   const device = await launchApp(buildReelContent());
   await pressControl('tab', 'Reels');
   await pressButton('New reel');
-  await pressControl('radio', 'A person');
+  await pressControl('radio', 'Person');
   await pressControl('checkbox', 'Sam');
 
   await pressAndAwaitRender('Preview');

@@ -87,6 +87,33 @@ describe('a moment’s poster', () => {
   });
 });
 
+describe('a person’s year', () => {
+  async function openYearPoster() {
+    const startTimes = ['2025-06-01T10:00:00Z', '2026-03-01T10:00:00Z', '2026-04-01T10:00:00Z'];
+    await launchApp({
+      people: [sam],
+      moments: startTimes.map((startAt) => buildMoment({ startAt, personIds: ['sam'] })),
+    });
+    await pressControl('tab', 'People');
+    await pressButton(/^Sam/);
+    await pressButton('Make a poster of your year');
+  }
+
+  it('opens on the latest year with moments', async () => {
+    await openYearPoster();
+
+    expect(screen.getByText('Our year · 2026')).toBeOnTheScreen();
+  });
+
+  it('shows the year that the user selects', async () => {
+    await openYearPoster();
+
+    await pressControl('radio', '2025');
+
+    expect(screen.getByText('Our year · 2025')).toBeOnTheScreen();
+  });
+});
+
 describe('saving', () => {
   it('lists the poster under Reels', async () => {
     const device = await openMomentPoster();

@@ -38,6 +38,17 @@ async function openSavedReel({ photoIds = ['a', 'b'], hasFile = true } = {}) {
 }
 
 describe('the form', () => {
+  it('opens on the person from "Make reel"', async () => {
+    await launchApp(buildReelContent());
+    await pressControl('tab', 'People');
+    await pressButton(/^Sam/);
+
+    await pressButton('Make reel');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('With Sam');
+    expect(screen.getByText('5 photos · 12.5 s')).toBeOnTheScreen();
+  });
+
   it('says "Not enough photos" when one photo is in scope', async () => {
     await openReelForm({ moments: [buildMoment({ photoIds: ['a'] })] });
 
@@ -48,7 +59,7 @@ describe('the form', () => {
   it('updates the count and duration when a photo is deselected', async () => {
     await openReelForm();
 
-    await pressControl('checkbox', 'Dinner, January 8, photo 1');
+    await pressControl('checkbox', 'Dinner, Jan 8, photo 1');
 
     expect(screen.getByText('4 photos · 10 s')).toBeOnTheScreen();
   });
@@ -57,15 +68,23 @@ describe('the form', () => {
     await openReelForm();
 
     await pressButton('Clear');
-    await pressControl('checkbox', 'Dinner, January 8, photo 1');
+    await pressControl('checkbox', 'Dinner, Jan 8, photo 1');
 
     expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
+  });
+
+  it('removes a photo through the strip above a long grid', async () => {
+    await openReelForm({ moments: Array.from({ length: 31 }, (_, index) => buildMoment({ photoIds: [`${index}`] })) });
+
+    await pressButton('Leave out photo 30');
+
+    expect(screen.getByText('29 of 31')).toBeOnTheScreen();
   });
 
   it('selects the previous year in January', async () => {
     await openReelForm();
 
-    await pressControl('radio', 'A year');
+    await pressControl('radio', 'Year');
 
     expect(screen.getByRole('radio', { name: '2026' })).toBeChecked();
   });

@@ -61,7 +61,7 @@ function OverlayContent({ overlay }: { overlay: ReelOverlay }): ReactNode {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  title: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingBottom: 160 },
+  title: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingBottom: 100 },
   // The padding keeps the text above the reply field that story viewers draw at the bottom.
   caption: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 4, paddingBottom: 104 },
   text: {

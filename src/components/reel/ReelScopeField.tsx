@@ -14,9 +14,9 @@ import { YearChips } from '../story/YearChips';
 const FIELD_TITLE = 'Photos from';
 
 const SCOPE_OPTIONS = [
-  { value: 'person', label: 'A person' },
+  { value: 'person', label: 'Person' },
   { value: 'recent', label: 'Last 4 weeks' },
-  { value: 'year', label: 'A year' },
+  { value: 'year', label: 'Year' },
 ] as const;
 
 interface ReelScopeFieldProps {

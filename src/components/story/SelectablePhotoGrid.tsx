@@ -7,6 +7,9 @@ import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
 import type { MomentPhoto, PhotoReference } from '../../domain/photoSelection';
 import { getCalendarDate } from '../../domain/timestamps';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText } from '../common/AppText';
+import { FormScrollView } from '../common/FormScrollView';
 import { Icon } from '../common/Icon';
 import { PhotoThumbnail } from '../common/PhotoThumbnail';
 import { ScreenList } from '../common/ScreenList';
@@ -42,6 +45,7 @@ export function SelectablePhotoGrid({ selection, header }: SelectablePhotoGridPr
       numColumns={COLUMN_COUNT}
       horizontalPadding={SPACING.gutter - CELL_PADDING}
       keyboardDismissMode="on-drag"
+      renderScrollComponent={FormScrollView}
       keyExtractor={({ photoId }) => photoId}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
@@ -63,12 +67,20 @@ interface PhotoCellProps extends MomentPhoto {
 
 function PhotoCell({ moment, photo, isSelected, onPress }: PhotoCellProps): ReactNode {
   const { colors } = useTheme();
-  const dateText = useLocale().formatDate(getCalendarDate(moment.startAt), 'longMonthDay');
-  const label = `${MOMENT_TYPE_TITLES[moment.type]}, ${dateText}, photo ${moment.photoIds.indexOf(photo.id) + 1}`;
+  const dateText = useLocale().formatDate(getCalendarDate(moment.startAt), 'monthDay');
+  const photoIndex = moment.photoIds.indexOf(photo.id);
+  const label = `${MOMENT_TYPE_TITLES[moment.type]}, ${dateText}, photo ${photoIndex + 1}`;
   const indicatorStyle = { borderColor: colors.onMedia, backgroundColor: isSelected ? colors.accent : colors.scrim };
   return (
     <Touchable role="checkbox" label={label} aria-checked={isSelected} onPress={onPress} style={styles.cell}>
       <PhotoThumbnail photo={photo} style={[styles.thumbnail, !isSelected && styles.unselected]} />
+      {photoIndex === 0 && (
+        <View style={[styles.dateTag, { backgroundColor: colors.surface }]}>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {dateText}
+          </AppText>
+        </View>
+      )}
       <View style={[styles.indicator, indicatorStyle]}>
         {isSelected && <Icon name="checkmark" size={16} color={colors.onAccent} />}
       </View>
@@ -81,6 +93,7 @@ const styles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
   thumbnail: { aspectRatio: 1, borderRadius: RADIUS.small },
   unselected: { opacity: 0.7 },
+  dateTag: { position: 'absolute', bottom: 6, left: 6, maxWidth: '90%', paddingHorizontal: 5, borderRadius: 5 },
   indicator: {
     position: 'absolute',
     top: SPACING.sm,

@@ -1,0 +1,15 @@
+import type { ReactElement, Ref } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+/** Distance kept between the caret and the keyboard. It exceeds the height of an `ActionBar`. */
+const CARET_CLEARANCE = 110;
+
+interface FormScrollViewProps extends ScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** Keeps the caret above the keyboard. A list with an input passes it as `renderScrollComponent`. */
+export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={CARET_CLEARANCE} />;
+}
