@@ -5,7 +5,7 @@ import { hasStarted } from './timestamps';
 
 const WEEK_COUNT = 52;
 
-export interface WeeklyMeetups {
+interface WeeklyMeetups {
   weekStart: CalendarDate;
   meetupCount: number;
 }

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionBar } from '../components/common/ActionBar';
@@ -28,11 +28,15 @@ export function PersonEditScreen(screenProps: ScreenProps<'PersonEdit'>): ReactN
   const form = usePersonForm(screenProps);
   const { draft, errors, namesakes, isNew, updateDraft } = form;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const birthdayOffsetRef = useRef(0);
 
   function handleSave(): void {
     Keyboard.dismiss();
-    if (Object.keys(validatePersonDraft(draft, new Date())).length > 0) {
+    const draftErrors = validatePersonDraft(draft, new Date());
+    if (draftErrors.name || draftErrors.nickname) {
       scrollViewRef.current?.scrollTo({ y: 0 });
+    } else if (draftErrors.birthday) {
+      scrollViewRef.current?.scrollTo({ y: birthdayOffsetRef.current });
     }
     form.submitDraft();
   }
@@ -80,11 +84,13 @@ export function PersonEditScreen(screenProps: ScreenProps<'PersonEdit'>): ReactN
           error={errors.nickname}
           onChangeText={(nickname) => updateDraft({ nickname })}
         />
-        <BirthdayField
-          value={draft.birthday}
-          error={errors.birthday}
-          onChange={(birthday) => updateDraft({ birthday })}
-        />
+        <View onLayout={(event) => (birthdayOffsetRef.current = event.nativeEvent.layout.y)}>
+          <BirthdayField
+            value={draft.birthday}
+            error={errors.birthday}
+            onChange={(birthday) => updateDraft({ birthday })}
+          />
+        </View>
         <PersonAlertFields draft={draft} onChange={updateDraft} />
         {!isNew && (
           <RowGroup>

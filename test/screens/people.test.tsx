@@ -198,6 +198,14 @@ describe('private notes', () => {
     expect(await readStoredPeople(device)).toMatchObject([{ notes: 'No mushrooms' }]);
   });
 
+  it('start collapsed when they are long', async () => {
+    await openSamProfile({ notes: 'x'.repeat(401) });
+
+    await pressButton('Show all notes');
+
+    expect(screen.getByLabelText('Private notes')).toHaveDisplayValue('x'.repeat(401));
+  });
+
   it('say by how much they exceed the limit', async () => {
     await openSamProfile();
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PERSON_NOTES_LENGTH } from '../../constants/limits';
@@ -11,6 +11,11 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+/** Longer notes start collapsed, so that they do not push the shared moments several screens down. */
+const MAX_EXPANDED_LENGTH = 400;
+const COLLAPSED_LINE_COUNT = 5;
 
 export interface NotesCardProps {
   text: string;
@@ -24,6 +29,7 @@ export interface NotesCardProps {
 
 export function NotesCard({ text, isSaveConfirmed, failureMessage, onChange, onSave }: NotesCardProps): ReactNode {
   const { colors } = useTheme();
+  const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_EXPANDED_LENGTH);
   const excessLength = text.length - MAX_PERSON_NOTES_LENGTH;
   const isTooLong = excessLength > 0;
   const error = isTooLong ? `These notes are ${formatCount(excessLength, 'character')} too long.` : failureMessage;
@@ -40,14 +46,25 @@ export function NotesCard({ text, isSaveConfirmed, failureMessage, onChange, onS
           </AppText>
         )}
       </View>
-      <AppTextInput
-        label="Private notes"
-        placeholder="Gift ideas, their news, things to ask about…"
-        multiline
-        value={text}
-        onChangeText={onChange}
-        style={styles.input}
-      />
+      {isCollapsed ? (
+        <Touchable label="Show all notes" onPress={() => setIsCollapsed(false)} style={styles.excerpt}>
+          <AppText aria-hidden numberOfLines={COLLAPSED_LINE_COUNT}>
+            {text}
+          </AppText>
+          <AppText variant="labelStrong" color="accent">
+            Show all
+          </AppText>
+        </Touchable>
+      ) : (
+        <AppTextInput
+          label="Private notes"
+          placeholder="Gift ideas, their news, things to ask about…"
+          multiline
+          value={text}
+          onChangeText={onChange}
+          style={styles.input}
+        />
+      )}
       <FieldError message={error && `Not saved. ${error}`} />
       {error !== undefined && !isTooLong && <Button variant="secondary" isCompact label="Try again" onPress={onSave} />}
     </Card>
@@ -58,5 +75,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
+  excerpt: { gap: SPACING.xs },
   input: { paddingTop: 0, paddingBottom: 0 },
 });
