@@ -16,6 +16,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Shown while a journal is being seeded. */
 #root:empty::after {
   content: 'Preparing the preview…';
