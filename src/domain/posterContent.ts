@@ -1,7 +1,8 @@
-import { MOMENT_TYPES, type Moment, type MomentType, type Person } from '../types/entities';
+import type { Moment, MomentType, Person } from '../types/entities';
 import type { MomentDetails, MonthShards } from '../types/journal';
 import { getYear } from './calendar';
 import type { DateFormatter } from './dateFormatter';
+import { listMonthKeys, rankMomentTypes } from './momentCounts';
 import { listMomentsWithPerson } from './momentQueries';
 import { formatMomentTitle, MOMENT_TYPE_TITLES } from './momentWording';
 import { filterStartedMoments, sumByYear, type YearCount } from './photoSelection';
@@ -11,7 +12,6 @@ import { formatPeople, getShortName, joinDetails } from './wording';
 export const MAX_POSTER_PHOTO_COUNT = 4;
 
 const MAX_NOTE_CHARACTER_COUNT = 150;
-const MONTHS_PER_YEAR = 12;
 const TYPE_STATISTIC_COUNT = 2;
 
 /** `other` and `solo` have no countable noun, so they count only towards the total. */
@@ -118,21 +118,11 @@ export function buildYearPoster(
     title,
     recordTitle: joinDetails(title, String(year)),
     statistics: [buildStatistic(moments.length, 'moment'), ...typeStatistics.slice(0, TYPE_STATISTIC_COUNT)],
-    months: Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
-      const monthKey = `${year}-${String(monthIndex + 1).padStart(2, '0')}`;
-      return {
-        label: formatter.formatDateWithoutYear(`${monthKey}-01`, 'month'),
-        momentType: rankMomentTypes(moments.filter((moment) => moment.startAt.startsWith(monthKey)))[0]?.type,
-      };
-    }),
+    months: listMonthKeys(year).map((monthKey) => ({
+      label: formatter.formatDateWithoutYear(`${monthKey}-01`, 'month'),
+      momentType: rankMomentTypes(moments.filter((moment) => moment.startAt.startsWith(monthKey)))[0]?.type,
+    })),
   };
-}
-
-/** Returns the types that occur in `moments`, most frequent first. */
-function rankMomentTypes(moments: readonly Moment[]): { type: MomentType; count: number }[] {
-  return MOMENT_TYPES.map((type) => ({ type, count: moments.filter((moment) => moment.type === type).length }))
-    .filter(({ count }) => count > 0)
-    .sort((first, second) => second.count - first.count);
 }
 
 function buildStatistic(count: number, noun: string): PosterStatistic {

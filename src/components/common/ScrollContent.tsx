@@ -1,12 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/layout';
-
-/** Distance kept between the caret and the keyboard. It exceeds the height of an `ActionBar`. */
-const CARET_CLEARANCE = 110;
+import { FormScrollView } from './FormScrollView';
 
 interface ScrollContentProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
@@ -17,15 +15,14 @@ interface ScrollContentProps {
 export function ScrollContent({ ref, children }: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
+    <FormScrollView
       ref={ref}
-      bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 
