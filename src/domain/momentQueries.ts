@@ -2,6 +2,7 @@ import type { Moment, Photo } from '../types/entities';
 import type { Journal, MomentDetails, MonthShard, MonthShards } from '../types/journal';
 import type { CalendarDate } from '../types/time';
 import { memoizeByReference } from './memoize';
+import { groupMoments } from './momentCounts';
 import { findById, findByIds } from './records';
 import { getCalendarDate, getMonthKey } from './timestamps';
 
@@ -48,20 +49,9 @@ export function listMomentsInRange(months: MonthShards, firstDate: CalendarDate,
     .sort(compareNewestFirst);
 }
 
-const groupMomentsByPerson = memoizeByReference((months: MonthShards) => {
-  const momentsByPersonId = new Map<string, Moment[]>();
-  for (const moment of listMoments(months)) {
-    for (const personId of moment.personIds) {
-      const personMoments = momentsByPersonId.get(personId);
-      if (personMoments) {
-        personMoments.push(moment);
-      } else {
-        momentsByPersonId.set(personId, [moment]);
-      }
-    }
-  }
-  return momentsByPersonId;
-});
+const groupMomentsByPerson = memoizeByReference((months: MonthShards) =>
+  groupMoments(listMoments(months), (moment) => moment.personIds),
+);
 
 /** Returns the moments that include `personId`, newest first, future ones included. */
 export function listMomentsWithPerson(months: MonthShards, personId: string): readonly Moment[] {

@@ -32,11 +32,11 @@ export function listOnThisDayMoments(journal: Journal, today: CalendarDate): Mom
   return monthAgoMoment ? [monthAgoMoment] : [];
 }
 
-/** Returns "A month ago", "1 year ago" or "3 years ago" for a moment from `listOnThisDayMoments`. */
+/** Returns "1 month ago", "1 year ago" or "3 years ago" for a moment from `listOnThisDayMoments`. */
 export function formatElapsedTime({ startAt }: Moment, today: CalendarDate): string {
   return recursOn(getCalendarDate(startAt), today)
     ? `${formatCount(getYear(today) - getYear(startAt), 'year')} ago`
-    : 'A month ago';
+    : '1 month ago';
 }
 
 /** 29 February recurs on 28 February in a common year. */

@@ -40,13 +40,12 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
   function renderWeek({ item: weekStart, index }: { item: CalendarDate; index: number }): ReactElement {
     const olderWeekStart = weekStarts[index + 1];
     return (
-      <>
-        <TimelineWeek
-          weekStart={weekStart}
-          days={listTimelineDays(journal, weekStart, today)}
-          emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
-          onOpenDay={openDay}
-        />
+      <TimelineWeek
+        weekStart={weekStart}
+        days={listTimelineDays(journal, weekStart, today)}
+        emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
+        onOpenDay={openDay}
+      >
         {weekStart === getWeekStart(today, weekStartsOn) && (
           <OnThisDayCard
             moments={listOnThisDayMoments(journal, today)}
@@ -54,7 +53,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
             onDismiss={() => saveSettings({ onThisDayDismissedDate: today })}
           />
         )}
-      </>
+      </TimelineWeek>
     );
   }
 

@@ -15,6 +15,8 @@ export const LIGHT_COLORS = {
   dangerTint: '#FBEBE9',
   /** The background of a search match. */
   highlight: '#FBE7A8',
+  /** A day without moments in a grid on `surface`. */
+  emptyCell: '#F0F1ED',
   switchTrack: '#CBD0C6',
   switchThumb: '#FFFFFF',
   /** Text and icons over a photo, `scrim` or `mediaBackground`. */
@@ -40,6 +42,7 @@ export const DARK_COLORS: Colors = {
   danger: '#F2938C',
   dangerTint: '#382220',
   highlight: '#574A1C',
+  emptyCell: '#292D29',
   switchTrack: '#454C45',
 };
 
@@ -76,8 +79,10 @@ export const MOOD_COLORS: Record<Mood, string> = {
   5: '#F5D27A',
 };
 
+export const MOOD_FEATURE_COLOR = '#2F352F';
+
 /** The hues of `MOOD_COLORS` at a higher saturation, because the pastels look alike in a 9 pt square. */
-export const MOOD_CHART_COLORS: Record<Mood, string> = {
+const MOOD_CHART_COLORS: Record<Mood, string> = {
   1: '#7583B8',
   2: '#7DB8CC',
   3: '#C9CE8C',
@@ -85,4 +90,8 @@ export const MOOD_CHART_COLORS: Record<Mood, string> = {
   5: '#F2B936',
 };
 
-export const MOOD_FEATURE_COLOR = '#2F352F';
+const NO_MOOD_CHART_COLOR = '#A6AAA4';
+
+export function getMoodChartColor(mood: Mood | undefined): string {
+  return mood === undefined ? NO_MOOD_CHART_COLOR : MOOD_CHART_COLORS[mood];
+}

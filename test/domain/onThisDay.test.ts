@@ -78,7 +78,7 @@ describe('formatElapsedTime', () => {
   it.each([
     ['2026-01-09', TODAY, '1 year ago'],
     ['2024-02-29', '2027-02-28', '3 years ago'],
-    ['2026-12-09', TODAY, 'A month ago'],
+    ['2026-12-09', TODAY, '1 month ago'],
   ])('describes %s on %s as "%s"', (date, today, expectedText) => {
     expect(formatElapsedTime(buildMomentOn(date), today)).toBe(expectedText);
   });

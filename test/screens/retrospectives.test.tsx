@@ -88,7 +88,7 @@ describe('Year in review', () => {
 
     expect(screen.getByRole('button', { name: 'Sam, 2 moments' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Alien, watched on March 14' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Mia, Mar 14, your first moment together' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Mia, Since March 14' })).toBeOnTheScreen();
   });
 
   it('leads from a month to one of its days', async () => {

@@ -6,8 +6,8 @@ import { buildMoment, buildPerson, type JournalContent } from '../support/builde
 import { advanceTime, enterText, launchApp, pressButton, pressControl } from '../support/renderApp';
 
 const QUERY_LABEL = 'Search your journal';
-const DINNER_LABEL = 'Dinner with Zoë, January 8, 2027, The best ramen in town';
-const COFFEE_LABEL = 'Coffee with Inês, March 3, 2025, Café Graça';
+const DINNER_LABEL = 'Dinner with Zoë, The best ramen in town, January 8, 2027';
+const COFFEE_LABEL = 'Coffee with Inês, Café Graça, March 3, 2025';
 
 const sampleContent = {
   people: [
@@ -39,7 +39,7 @@ async function selectFilter(filterName: string, optionName: string) {
 }
 
 function listResultLabels() {
-  return screen.queryAllByRole('button', { name: /, 20\d\d/ }).map((row) => row.props.accessibilityLabel);
+  return screen.queryAllByRole('button', { name: / \d+, 20\d\d/ }).map((row) => row.props.accessibilityLabel);
 }
 
 describe('Search', () => {
@@ -86,7 +86,7 @@ describe('Search', () => {
     await pressButton('Save');
     await pressButton('Back');
 
-    expect(listResultLabels()).toEqual(['Dinner with Zoë, January 8, 2027, Cold ramen']);
+    expect(listResultLabels()).toEqual(['Dinner with Zoë, Cold ramen, January 8, 2027']);
   });
 
   it('says so when nothing matches', async () => {

@@ -14,7 +14,7 @@ const MIN_WIDTH_FOR_TWO_BADGES = 360;
 const MAX_BADGE_COUNT = 4;
 
 interface DatedRowProps {
-  /** What a screen reader says for the whole row. */
+  /** What a screen reader says for the whole row. It must spell out the date. */
   label: string;
   /** The weekday or month above the day of the month. */
   dateCaption: string;
@@ -32,13 +32,14 @@ interface DatedRowProps {
 
 /** The row for a day on the Timeline and for a moment in any other list. */
 export function DatedRow(props: DatedRowProps): ReactNode {
-  const { label, dateCaption, dayOfMonth, year, isToday, types, title, subtitle, subtitleLineCount, photo, onPress } = props;
+  const { label, dateCaption, dayOfMonth, year, isToday, types, title, subtitle, subtitleLineCount, photo, onPress } =
+    props;
   const { width, fontScale } = useWindowDimensions();
   const fullSizeBadgeCount = width / fontScale >= MIN_WIDTH_FOR_TWO_BADGES ? 2 : 1;
   const hasSmallBadges = types.length > fullSizeBadgeCount;
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
-      <View style={styles.date}>
+      <View aria-hidden style={styles.date}>
         <AppText
           variant={isToday ? 'captionStrong' : 'caption'}
           color={isToday ? 'accent' : 'textMuted'}

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Rect, Svg } from 'react-native-svg';
+import { Rect, Svg } from 'react-native-svg';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { DAYS_PER_WEEK } from '../../domain/calendar';
 import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/moodCalendar';
-import { MOOD_CHART_COLORS } from '../../theme/colors';
+import { getMoodChartColor } from '../../theme/colors';
 
 const MAX_WEEK_COUNT = 6;
 const CELL_PITCH = 10;
 const SQUARE_SIZE = 8.6;
 
-/** Decorative: its parent carries the label. A day with moments is a square, and any other day a dot. */
+/** Decorative: its parent carries the label. */
 export function MonthMoodGrid({ month }: { month: MoodMonth }): ReactNode {
   const { colors } = useTheme();
   const leadingCellCount = countLeadingCells(month, useLocale().weekStartsOn);
@@ -21,10 +21,7 @@ export function MonthMoodGrid({ month }: { month: MoodMonth }): ReactNode {
     const cellIndex = leadingCellCount + dayIndex;
     const x = (cellIndex % DAYS_PER_WEEK) * CELL_PITCH;
     const y = Math.floor(cellIndex / DAYS_PER_WEEK) * CELL_PITCH;
-    if (momentCount === 0) {
-      return <Circle key={date} cx={x + SQUARE_SIZE / 2} cy={y + SQUARE_SIZE / 2} r={1.7} fill={colors.border} />;
-    }
-    const fill = mood === undefined ? colors.textMuted : MOOD_CHART_COLORS[mood];
+    const fill = momentCount === 0 ? colors.emptyCell : getMoodChartColor(mood);
     return <Rect key={date} x={x} y={y} width={SQUARE_SIZE} height={SQUARE_SIZE} rx={2.4} fill={fill} />;
   }
 

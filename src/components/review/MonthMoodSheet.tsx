@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { getDayOfMonth, getWeekStart, listWeekDates } from '../../domain/calendar';
 import { MOOD_LABELS } from '../../domain/momentWording';
 import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/moodCalendar';
@@ -24,6 +25,7 @@ interface MonthMoodSheetProps {
 
 /** One month as a calendar of mood faces, which can be read without colour. */
 export function MonthMoodSheet({ month, onOpenDay, onClose }: MonthMoodSheetProps): ReactNode {
+  const { colors } = useTheme();
   const locale = useLocale();
   const firstWeekDates = listWeekDates(getWeekStart(month.firstDate, locale.weekStartsOn));
   const leadingDates = firstWeekDates.slice(0, countLeadingCells(month, locale.weekStartsOn));
@@ -42,6 +44,7 @@ export function MonthMoodSheet({ month, onOpenDay, onClose }: MonthMoodSheetProp
       return (
         <View key={date} aria-hidden style={[styles.cell, styles.day]}>
           {dayNumber}
+          <View style={[styles.emptyFace, { borderColor: colors.border }]} />
         </View>
       );
     }
@@ -81,4 +84,5 @@ const styles = StyleSheet.create({
   cell: { width: '14.2%', alignItems: 'center' },
   weekday: { minHeight: 28 },
   day: { minHeight: 58, gap: 2 },
+  emptyFace: { width: FACE_SIZE, height: FACE_SIZE, borderRadius: FACE_SIZE / 2, borderWidth: 1 },
 });

@@ -2,11 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { MOOD_LABELS } from '../../domain/momentWording';
 import { countDaysByMood, formatMoodCounts, type MoodMonth } from '../../domain/moodCalendar';
 import { formatCount } from '../../domain/wording';
-import { MOOD_CHART_COLORS } from '../../theme/colors';
+import { getMoodChartColor } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { CalendarDate } from '../../types/time';
@@ -23,7 +22,6 @@ interface MoodGridCardProps {
 }
 
 export function MoodGridCard({ months, onOpenDay }: MoodGridCardProps): ReactNode {
-  const { colors } = useTheme();
   const locale = useLocale();
   const [openMonth, setOpenMonth] = useState<MoodMonth>();
   const loggedDays = months.flatMap((month) => month.days).filter((day) => day.momentCount > 0);
@@ -37,7 +35,7 @@ export function MoodGridCard({ months, onOpenDay }: MoodGridCardProps): ReactNod
     const label = `${locale.formatDateWithoutYear(month.firstDate, 'longMonth')}: ${formatMoodCounts(month.days)}`;
     const content = (
       <>
-        <AppText variant="captionStrong" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <AppText aria-hidden variant="captionStrong" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {locale.formatDateWithoutYear(month.firstDate, 'month')}
         </AppText>
         <MonthMoodGrid month={month} />
@@ -55,16 +53,13 @@ export function MoodGridCard({ months, onOpenDay }: MoodGridCardProps): ReactNod
   }
 
   return (
-    <ReviewCard
-      title="How it felt"
-      summary={`${formatCount(loggedDays.length, 'day')} with moments. Tap a month to look closer.`}
-    >
+    <ReviewCard title="How it felt" summary={`${formatCount(loggedDays.length, 'day')} logged. Tap a month for more.`}>
       <View style={styles.months}>{months.map(renderMonth)}</View>
       <Divider />
       <View accessible role="img" aria-label={`Whole year: ${formatMoodCounts(loggedDays)}`} style={styles.legend}>
         {countDaysByMood(loggedDays).map(({ mood, dayCount }) => (
           <View key={mood ?? 'none'} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: mood ? MOOD_CHART_COLORS[mood] : colors.textMuted }]} />
+            <View style={[styles.swatch, { backgroundColor: getMoodChartColor(mood) }]} />
             <AppText variant="caption" color="textMuted">
               {mood ? MOOD_LABELS[mood] : 'No mood'}
             </AppText>

@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { formatCount, getShortName } from '../../domain/wording';
 import type { NewFriend } from '../../domain/yearReview';
 import { Avatar } from '../common/Avatar';
+import { ListRow } from '../common/ListRow';
 import { ReviewCard } from './ReviewCard';
 import { TileList } from './TileList';
+
+/** Fewer tiles than this would leave most of their line empty. */
+const MIN_TILE_COUNT = 4;
 
 interface NewFriendsCardProps {
   newFriends: readonly NewFriend[];
@@ -19,7 +24,7 @@ export function NewFriendsCard({ newFriends, onOpenPerson }: NewFriendsCardProps
   }
   const tiles = newFriends.map(({ person, firstMomentDate }) => ({
     id: person.id,
-    label: `${person.name}, ${locale.formatDateWithoutYear(firstMomentDate, 'monthDay')}, your first moment together`,
+    label: `${getShortName(person)}, ${locale.formatDateWithoutYear(firstMomentDate, 'monthDay')}, your first moment together`,
     image: <Avatar person={person} size={56} />,
     title: getShortName(person),
     subtitle: locale.formatDateWithoutYear(firstMomentDate, 'monthDay'),
@@ -29,7 +34,21 @@ export function NewFriendsCard({ newFriends, onOpenPerson }: NewFriendsCardProps
       title="New friends"
       summary={`${formatCount(newFriends.length, 'person', 'people')} joined your journal.`}
     >
-      <TileList tiles={tiles} onPress={onOpenPerson} />
+      {newFriends.length >= MIN_TILE_COUNT ? (
+        <TileList tiles={tiles} onPress={onOpenPerson} />
+      ) : (
+        <View>
+          {newFriends.map(({ person, firstMomentDate }) => (
+            <ListRow
+              key={person.id}
+              title={person.name}
+              subtitle={`Since ${locale.formatDateWithoutYear(firstMomentDate, 'longMonthDay')}`}
+              leading={<Avatar person={person} />}
+              onPress={() => onOpenPerson(person.id)}
+            />
+          ))}
+        </View>
+      )}
     </ReviewCard>
   );
 }

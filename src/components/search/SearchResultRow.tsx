@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { getDayOfMonth, getYear } from '../../domain/calendar';
-import { formatMomentTitle } from '../../domain/momentWording';
+import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
 import { formatSearchResult } from '../../domain/searchWording';
 import { getCalendarDate } from '../../domain/timestamps';
 import type { MomentDetails } from '../../types/journal';
@@ -21,7 +21,9 @@ export function SearchResultRow({ details, terms, onPress }: SearchResultRowProp
   const locale = useLocale();
   const date = getCalendarDate(details.moment.startAt);
   const { title, subtitle } = formatSearchResult(details, terms);
-  const spokenParts = [formatMomentTitle(details), locale.formatDateWithYear(date, 'longMonthDay'), subtitle];
+  const typeTitle = MOMENT_TYPE_TITLES[details.moment.type];
+  const spokenTitle = title.startsWith(typeTitle) ? title : `${typeTitle} with ${title}`;
+  const spokenParts = [spokenTitle, subtitle, locale.formatDateWithYear(date, 'longMonthDay')];
   return (
     <DatedRow
       label={spokenParts.filter(Boolean).join(', ')}

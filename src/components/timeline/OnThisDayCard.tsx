@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { getYear } from '../../domain/calendar';
 import { formatMomentSummary, formatMomentTitle } from '../../domain/momentWording';
 import { formatElapsedTime } from '../../domain/onThisDay';
 import { joinDetails } from '../../domain/wording';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { REEL_COLORS } from '../../theme/posterThemes';
+import type { Photo } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -26,7 +27,6 @@ interface OnThisDayCardProps {
 }
 
 export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCardProps): ReactNode {
-  const { colors } = useTheme();
   const today = useToday();
   const [selectedYear, setSelectedYear] = useState<number>();
   const details =
@@ -41,18 +41,14 @@ export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCar
   const [photo] = details.photos;
   const elapsedTime = formatElapsedTime(moment, today);
   const title = formatMomentTitle(details);
-  const summary = formatMomentSummary(details);
+  const summary = photo ? undefined : formatMomentSummary(details);
+  const label = ['On this day', elapsedTime, title, summary].filter(Boolean).join(', ');
   return (
     <Card style={styles.card}>
       <View style={styles.clip}>
-        <Touchable label={`On this day, ${elapsedTime}, ${title}`} onPress={() => onOpenMoment(moment.id)}>
-          {photo && (
-            <>
-              <MediaImage mediaPath={photo.localUri} style={StyleSheet.absoluteFill} />
-              <LinearGradient colors={[colors.clearScrim, colors.scrim]} style={styles.scrimRamp} />
-            </>
-          )}
-          <View style={[styles.caption, photo ? { backgroundColor: colors.scrim } : styles.captionWithoutPhoto]}>
+        <Touchable label={label} onPress={() => onOpenMoment(moment.id)}>
+          {photo && <PhotoBackground photo={photo} />}
+          <View style={[styles.caption, photo ? styles.captionOverPhoto : styles.captionWithoutPhoto]}>
             {!photo && <MomentTypeBadge type={moment.type} size={44} />}
             <View style={styles.texts}>
               <AppText variant="captionStrong" color={photo ? 'onMedia' : 'accent'}>
@@ -61,7 +57,7 @@ export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCar
               <AppText variant={photo ? 'heading' : 'bodyStrong'} color={photo ? 'onMedia' : 'text'} numberOfLines={2}>
                 {title}
               </AppText>
-              {!photo && Boolean(summary) && (
+              {Boolean(summary) && (
                 <AppText variant="label" color="textMuted" numberOfLines={2}>
                   {summary}
                 </AppText>
@@ -86,12 +82,25 @@ export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCar
   );
 }
 
+/** The scrim is anchored to the top, so the first line of text keeps its contrast when large text grows the card. */
+function PhotoBackground({ photo }: { photo: Photo }): ReactNode {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MediaImage mediaPath={photo.localUri} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={REEL_COLORS.scrim} style={styles.scrimGradient} />
+      <View style={styles.scrimRemainder} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { padding: 0, marginTop: SPACING.xs, marginBottom: SPACING.md },
+  card: { padding: 0, marginTop: SPACING.lg },
   clip: { overflow: 'hidden', borderRadius: RADIUS.card - 1 },
-  scrimRamp: { height: 64, marginTop: 60 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
-  captionWithoutPhoto: { paddingTop: SPACING.lg, paddingRight: MIN_TOUCH_SIZE },
+  scrimGradient: { height: 132, marginTop: 48 },
+  scrimRemainder: { flex: 1, backgroundColor: REEL_COLORS.scrim.at(-1) },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  captionOverPhoto: { paddingTop: 136 },
+  captionWithoutPhoto: { paddingRight: MIN_TOUCH_SIZE },
   texts: { flex: 1, gap: 2 },
   years: { paddingLeft: SPACING.lg, paddingRight: SPACING.gutter, paddingVertical: SPACING.xs },
   dismissButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },

@@ -20,9 +20,11 @@ interface TimelineWeekProps {
   /** The number of weeks without moments between this week and the next older one in the list. */
   emptyWeekCount: number;
   onOpenDay: (date: CalendarDate) => void;
+  /** Shown directly below the days. */
+  children?: ReactNode;
 }
 
-export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay }: TimelineWeekProps): ReactNode {
+export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay, children }: TimelineWeekProps): ReactNode {
   const locale = useLocale();
   const today = useToday();
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
@@ -48,6 +50,7 @@ export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay }: Tim
           <TimelineDayRow key={dayIndex} day={day} onPress={() => onOpenDay(day.date)} />
         ))}
       </RowGroup>
+      {children}
       {emptyWeekCount > 0 && <EmptyWeeksLine weekCount={emptyWeekCount} />}
     </View>
   );
