@@ -6,7 +6,9 @@ import { findById } from './records';
 import { foldText } from './textMatching';
 import { toTimestamp } from './timestamps';
 
-const getSearchText = memoizeByReference((person: Person) => foldText(`${person.name} ${person.nickname ?? ''}`));
+export const getSearchText = memoizeByReference((person: Person) =>
+  foldText(`${person.name} ${person.nickname ?? ''}`),
+);
 
 /** Returns a person with default settings. Throws when `name` is invalid. */
 export function createPerson(id: string, name: string, now: Date): Person {

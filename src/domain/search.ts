@@ -1,10 +1,11 @@
-import type { Film, Moment, MomentType, Mood, Person } from '../types/entities';
-import type { Journal, MonthShard, MonthShards } from '../types/journal';
+import type { Moment, MomentType, Mood, Person } from '../types/entities';
+import type { Journal, MonthShard } from '../types/journal';
 import { getYear } from './calendar';
 import { memoizeByReference } from './memoize';
 import { listMonthShards } from './momentQueries';
 import { MOMENT_TYPE_TITLES } from './momentWording';
-import { filterPeople } from './people';
+import { filterPeople, getSearchText } from './people';
+import { findById, findByIds } from './records';
 import { foldText } from './textMatching';
 
 /** The number of moments that can be indexed within about one frame. */
@@ -27,7 +28,7 @@ export interface SearchCriteria {
 
 interface IndexEntry {
   moment: Moment;
-  /** Omits people and films, so that renaming one invalidates no entry. */
+  /** Every searchable field, separated by line breaks so that no term spans two. */
   foldedText: string;
 }
 
@@ -50,17 +51,29 @@ export function getSearchableTypeTitle(type: MomentType): string {
   return type === 'solo' || type === 'other' ? '' : MOMENT_TYPE_TITLES[type];
 }
 
-const indexMonth = memoizeByReference((month: MonthShard): SearchIndex =>
-  month.moments.map((moment) => ({
-    moment,
-    foldedText: [getSearchableTypeTitle(moment.type), moment.placeName ?? '', moment.note ?? '']
-      .map(foldText)
-      .join('\n'),
-  })),
+function buildIndexEntry({ people, films }: NamedRecords, moment: Moment): IndexEntry {
+  const fields = [
+    getSearchableTypeTitle(moment.type),
+    moment.placeName,
+    findById(films, moment.filmId)?.title,
+    moment.note,
+  ];
+  const foldedNames = findByIds(people, moment.personIds).map(getSearchText);
+  return { moment, foldedText: [...foldedNames, ...fields.map((field) => foldText(field ?? ''))].join('\n') };
+}
+
+/** Memoised by `people`, `films` and `month`. */
+const getMonthIndexer = memoizeByReference((people: Journal['people']) =>
+  memoizeByReference((films: Journal['films']) =>
+    memoizeByReference((month: MonthShard) =>
+      month.moments.map((moment) => buildIndexEntry({ people, films }, moment)),
+    ),
+  ),
 );
 
-/** Indexes whole months, newest first, until `minMomentCount` is reached. Each month is folded only once. */
-export function buildSearchIndex(months: MonthShards, minMomentCount: number): SearchIndex {
+/** Indexes whole months, newest first, until `minMomentCount` is reached. */
+export function buildSearchIndex({ months, people, films }: Journal, minMomentCount: number): SearchIndex {
+  const indexMonth = getMonthIndexer(people)(films);
   const entries: IndexEntry[] = [];
   for (const month of listMonthShards(months)) {
     if (entries.length >= minMomentCount) {
@@ -72,11 +85,10 @@ export function buildSearchIndex(months: MonthShards, minMomentCount: number): S
 }
 
 /** Returns the moments that pass `filters` and have every word of `query` in one field or another, newest first. */
-export function searchMoments(index: SearchIndex, records: NamedRecords, { query, filters }: SearchCriteria): Moment[] {
+export function searchMoments(index: SearchIndex, { query, filters }: SearchCriteria): Moment[] {
   let entries = hasFilters(filters) ? index.filter(({ moment }) => matchesFilters(moment, filters)) : index;
-  // The longest term tends to leave the fewest entries for the others to scan.
-  for (const term of parseSearchTerms(query).sort((first, second) => second.length - first.length)) {
-    entries = filterByTerm(entries, records, term);
+  for (const term of parseSearchTerms(query)) {
+    entries = entries.filter((entry) => entry.foldedText.includes(term));
   }
   return entries.map((entry) => entry.moment);
 }
@@ -98,19 +110,5 @@ function matchesFilters(moment: Moment, { types, personIds, moods, years }: Sear
     (moods.length === 0 || (moment.mood !== undefined && moods.includes(moment.mood))) &&
     (years.length === 0 || years.includes(getYear(moment.startAt))) &&
     personIds.every((personId) => moment.personIds.includes(personId))
-  );
-}
-
-const getFoldedTitle = memoizeByReference((film: Film) => foldText(film.title));
-
-function filterByTerm(entries: SearchIndex, { people, films }: NamedRecords, term: string): SearchIndex {
-  const personIds = new Set(filterPeople(people, term).map((person) => person.id));
-  const filmIds = new Set(films.filter((film) => getFoldedTitle(film).includes(term)).map((film) => film.id));
-  const isMatchingPerson = (personId: string): boolean => personIds.has(personId);
-  return entries.filter(
-    ({ moment, foldedText }) =>
-      foldedText.includes(term) ||
-      (personIds.size > 0 && moment.personIds.some(isMatchingPerson)) ||
-      (moment.filmId !== undefined && filmIds.has(moment.filmId)),
   );
 }

@@ -2,15 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { listMoments } from '../domain/momentQueries';
 import { buildSearchIndex, INDEX_BATCH_SIZE, type SearchIndex } from '../domain/search';
-import type { MonthShards } from '../types/journal';
+import type { Journal } from '../types/journal';
 
 /**
  * Folding a large journal at once would block a screen transition or a keystroke, so the index grows by one batch
  * per timer, newest first. A query in the meantime gets its newest results first and the older ones after them.
  */
-export function useSearchIndex(months: MonthShards): { index: SearchIndex; isIndexing: boolean } {
-  const [minMomentCount, setMinMomentCount] = useState(INDEX_BATCH_SIZE);
-  const index = buildSearchIndex(months, minMomentCount);
+export function useSearchIndex(journal: Journal): { index: SearchIndex; isIndexing: boolean } {
+  const { months, people, films } = journal;
+  const [progress, setProgress] = useState({ people, films, indexedCount: 0 });
+  // Every entry can contain a name or a film title, so a change to either collection restarts from the first batch.
+  const cachedCount = progress.people === people && progress.films === films ? progress.indexedCount : 0;
+  const index = buildSearchIndex(journal, cachedCount + INDEX_BATCH_SIZE);
   const indexedCount = index.length;
   const isIndexing = indexedCount < listMoments(months).length;
 
@@ -18,9 +21,9 @@ export function useSearchIndex(months: MonthShards): { index: SearchIndex; isInd
     if (!isIndexing) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setMinMomentCount(indexedCount + INDEX_BATCH_SIZE));
+    const timeoutId = setTimeout(() => setProgress({ people, films, indexedCount }));
     return () => clearTimeout(timeoutId);
-  }, [isIndexing, indexedCount]);
+  }, [isIndexing, indexedCount, people, films]);
 
   return { index, isIndexing };
 }

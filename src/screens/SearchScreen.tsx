@@ -28,14 +28,14 @@ import type { ScreenProps } from '../types/navigation';
 
 export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactNode {
   const journal = useJournal();
-  const { index, isIndexing } = useSearchIndex(journal.months);
+  const { index, isIndexing } = useSearchIndex(journal);
   const [criteria, setCriteria] = useState<SearchCriteria>({
     query: params?.query ?? '',
     filters: { ...EMPTY_FILTERS, years: params ? [params.year] : [] },
   });
   const isFiltered = hasFilters(criteria.filters);
   const hasCriteria = isFiltered || parseSearchTerms(criteria.query).length > 0;
-  const moments = hasCriteria ? searchMoments(index, journal, criteria) : [];
+  const moments = hasCriteria ? searchMoments(index, criteria) : [];
   // Filters describe moments, so no person can pass one.
   const people = isFiltered ? [] : searchPeople(journal.people, criteria.query);
   const recentPlaceNames = listPlaceSuggestions(journal.months, '');

@@ -21,8 +21,8 @@ const films = [buildFilm({ id: 'amelie', title: 'Amélie' })];
 
 function searchIds(moments: Moment[], query: string, filters: Partial<SearchFilters> = {}) {
   const journal = buildJournal({ moments, people, films });
-  const index = buildSearchIndex(journal.months, Infinity);
-  return searchMoments(index, journal, { query, filters: { ...EMPTY_FILTERS, ...filters } }).map(({ id }) => id);
+  const index = buildSearchIndex(journal, Infinity);
+  return searchMoments(index, { query, filters: { ...EMPTY_FILTERS, ...filters } }).map(({ id }) => id);
 }
 
 function formatResult(fields: Partial<Moment>, query: string) {
@@ -103,7 +103,7 @@ describe('search filters', () => {
 
 describe('buildSearchIndex', () => {
   it('stops after the month that reaches minMomentCount', () => {
-    const { months } = buildJournal({
+    const journal = buildJournal({
       moments: [
         buildMoment({ id: 'december', startAt: '2026-12-01T10:00:00Z' }),
         buildMoment({ id: 'first', startAt: '2027-01-01T10:00:00Z' }),
@@ -111,7 +111,16 @@ describe('buildSearchIndex', () => {
       ],
     });
 
-    expect(buildSearchIndex(months, 1).map(({ moment }) => moment.id)).toEqual(['second', 'first']);
+    expect(buildSearchIndex(journal, 1).map(({ moment }) => moment.id)).toEqual(['second', 'first']);
+  });
+
+  it('reflects a rename in a month that was already indexed', () => {
+    const journal = buildJournal({ people, moments: [buildMoment({ personIds: ['zoe'] })] });
+    buildSearchIndex(journal, Infinity);
+
+    const index = buildSearchIndex({ ...journal, people: [buildPerson({ id: 'zoe', name: 'Zara' })] }, Infinity);
+
+    expect(searchMoments(index, { query: 'zara', filters: EMPTY_FILTERS })).toHaveLength(1);
   });
 });
 
