@@ -55,9 +55,9 @@ export function ImportReview({
             isError
           />
         )}
+        <Button label="Choose another file" variant="text" onPress={onChooseAnother} />
       </ScrollContent>
       <ActionBar>
-        <Button label="Choose another" variant="secondary" onPress={onChooseAnother} />
         <Button label="Import" onPress={onImport} />
       </ActionBar>
     </>

@@ -17,7 +17,7 @@ export function getStorageKindColors({ colors, momentColors }: Theme, kind: Stor
     reels: momentColors.trip,
     posters: momentColors.game_night,
     snapshot: momentColors.other,
-    temporary: { foreground: colors.textMuted, tint: colors.border },
+    temporary: momentColors.movie_night,
   };
   return colorPairs[kind];
 }

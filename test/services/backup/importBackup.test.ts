@@ -2,7 +2,9 @@ import { toBackupDocument } from '../../../src/domain/backup/backupDocument';
 import { BackupError } from '../../../src/domain/backup/backupError';
 import { readSnapshot, refreshSnapshot } from '../../../src/services/backup/snapshot';
 import { loadZipLibrary } from '../../../src/services/backup/zipLibrary';
+import { createDependencies } from '../../../src/services/dependencies';
 import { readMomentDraft } from '../../../src/services/momentDrafts';
+import { openJournal } from '../../../src/services/openJournal';
 import {
   buildArchive,
   corruptText,
@@ -126,6 +128,18 @@ describe('an ordinary backup', () => {
     await importArchive(dependencies, await buildArchive({ 'data.json': JSON.stringify({ ...DOCUMENT, settings }) }));
 
     expect((await readStoredJournal(dependencies)).settings).toMatchObject({ appLockEnabled, appearance: 'dark' });
+  });
+
+  it('keeps the App lock of the snapshot when the journal has not loaded', async () => {
+    const device = await createTestDependencies({ settings: { appLockEnabled: true } });
+    await refreshSnapshot(device);
+    device.storage.values.clear();
+    const dependencies = createDependencies(device);
+    await openJournal(dependencies);
+
+    await importArchive(dependencies, await buildArchive(ENTRIES));
+
+    expect((await readStoredJournal(device)).settings.appLockEnabled).toBe(true);
   });
 
   it('counts as the last backup', async () => {
