@@ -1,8 +1,8 @@
 import { min, startOfHour } from 'date-fns';
 
-import { toCalendarDate } from '../../src/domain/calendar';
 import { buildMonthShards, EMPTY_JOURNAL } from '../../src/domain/journal';
-import { toLocalInstant, toTimestamp } from '../../src/domain/timestamps';
+import { toCalendarDate } from '../../src/domain/time/calendar';
+import { toLocalInstant, toTimestamp } from '../../src/domain/time/timestamps';
 import type { Moment, Photo } from '../../src/types/entities';
 import type { Journal } from '../../src/types/journal';
 import { buildTimestamp } from './buildTimestamp';

@@ -1,5 +1,5 @@
-import { addCalendarDays } from '../../src/domain/calendar';
-import { toLocalInstant, toTimestamp } from '../../src/domain/timestamps';
+import { addCalendarDays } from '../../src/domain/time/calendar';
+import { toLocalInstant, toTimestamp } from '../../src/domain/time/timestamps';
 import type { CalendarDate, ClockTime, Timestamp } from '../../src/types/time';
 
 /** Returns `time` in the device's time zone, `dayOffset` days after `date`. */

@@ -1,8 +1,8 @@
 import { min, set, subDays } from 'date-fns';
 
-import { toCalendarDate } from '../../src/domain/calendar';
 import { buildMonthShards, EMPTY_JOURNAL } from '../../src/domain/journal';
-import { toTimestamp } from '../../src/domain/timestamps';
+import { toCalendarDate } from '../../src/domain/time/calendar';
+import { toTimestamp } from '../../src/domain/time/timestamps';
 import type { Person } from '../../src/types/entities';
 import type { Journal } from '../../src/types/journal';
 import { generateMoment, generatePhotos } from './generator/generateMoment';

@@ -1,6 +1,6 @@
 import { listMediaPaths } from '../../src/domain/backup/backupDocument';
 import { getThumbnailMediaPath, resolveMediaPath } from '../../src/domain/mediaPaths';
-import { listPhotos } from '../../src/domain/momentQueries';
+import { listPhotos } from '../../src/domain/moment/momentQueries';
 import { createDependencies } from '../../src/services/dependencies';
 import type { Adapters } from '../../src/types/adapters/adapters';
 import type { FileStore } from '../../src/types/adapters/fileStore';

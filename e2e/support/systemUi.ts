@@ -1,6 +1,6 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
-import { getDayOfMonth, getYear } from '../../src/domain/calendar';
+import { getDayOfMonth, getYear } from '../../src/domain/time/calendar';
 import type { CalendarDate, ClockTime } from '../../src/types/time';
 import { createJpeg, type JpegOptions } from './createJpeg';
 

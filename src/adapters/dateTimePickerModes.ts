@@ -1,4 +1,4 @@
-import { parseCalendarDate, toCalendarDate } from '../domain/calendar';
+import { parseCalendarDate, toCalendarDate } from '../domain/time/calendar';
 import type { DateTimePickerProps } from '../types/adapters/system';
 
 type PickerValue = DateTimePickerProps['value'];

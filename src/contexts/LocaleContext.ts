@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { DateFormatter } from '../domain/dateFormatter';
+import type { DateFormatter } from '../domain/time/dateFormatter';
 import type { LocaleSettings } from '../types/adapters/system';
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,9 +1,9 @@
 import { settingsSchema, type Moment, type Photo, type Settings } from '../types/entities';
 import type { Journal, MonthShards } from '../types/journal';
 import type { MonthKey } from '../types/time';
-import { compareNewestFirst } from './momentQueries';
+import { compareNewestFirst } from './moment/momentQueries';
 import { findByIds } from './records';
-import { getMonthKey } from './timestamps';
+import { getMonthKey } from './time/timestamps';
 
 export const EMPTY_JOURNAL: Journal = {
   months: {},

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { AlertPermission } from '../contexts/AlertPermissionContext';
 import { useToday } from '../contexts/ClockContext';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { hasAddedAlert } from '../domain/alertSchedule';
+import { hasAddedAlert } from '../domain/plan/alertSchedule';
 import { createTaskQueue } from '../domain/taskQueue';
 import { syncAlerts } from '../services/syncAlerts';
 import { useAppStateChange } from './useAppStateChange';

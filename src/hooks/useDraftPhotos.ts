@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MAX_MOMENT_PHOTO_COUNT } from '../constants/limits';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { suggestStartFromPhotos } from '../domain/momentDraft';
+import { suggestStartFromPhotos } from '../domain/moment/momentDraft';
 import { findByIds, removeRecord } from '../domain/records';
 import { deleteUnsavedPhotoFiles } from '../services/moments';
 import { importPhotos } from '../services/photos';

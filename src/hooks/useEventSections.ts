@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { EventSectionProps } from '../components/plan/EventSection';
 import { useNow, useToday } from '../contexts/ClockContext';
-import { listEventsOnDate, listEventsWithPerson, listUpcomingEvents } from '../domain/calendarEvents';
+import { listEventsOnDate, listEventsWithPerson, listUpcomingEvents } from '../domain/plan/calendarEvents';
 import { removeRecord } from '../domain/records';
 import type { CalendarEvent } from '../types/calendarEvent';
 import type { Navigation } from '../types/navigation';

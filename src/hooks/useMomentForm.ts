@@ -2,8 +2,8 @@ import { useFormik, type FormikProps } from 'formik';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { convertMomentToDraft, createDraft, validateDraft } from '../domain/momentDraft';
-import { findMoment, listMomentPhotos } from '../domain/momentQueries';
+import { convertMomentToDraft, createDraft, validateDraft } from '../domain/moment/momentDraft';
+import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
 import { deleteMomentDraft, writeMomentDraft } from '../services/momentDrafts';
 import { discardMomentDraft, saveMoment } from '../services/moments';
 import { playSuccessHaptic } from '../theme/haptics';

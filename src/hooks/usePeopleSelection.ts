@@ -1,6 +1,6 @@
 import type { PeopleSelection } from '../components/person/PeopleField';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { createPerson, listRecentPeople } from '../domain/people';
+import { createPerson, listRecentPeople } from '../domain/person/people';
 import { toggleId } from '../domain/records';
 import { useAsyncAction } from './useAsyncAction';
 import { useJournal } from './useJournal';

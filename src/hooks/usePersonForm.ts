@@ -2,14 +2,14 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { convertContactBirthday } from '../domain/birthdays';
-import { listNamesakes } from '../domain/people';
+import { convertContactBirthday } from '../domain/person/birthdays';
+import { listNamesakes } from '../domain/person/people';
 import {
   createPersonDraft,
   validatePersonDraft,
   type PersonDraft,
   type PersonDraftErrors,
-} from '../domain/personDraft';
+} from '../domain/person/personDraft';
 import { findById, removeRecord } from '../domain/records';
 import { deleteUnusedAvatar, pickAvatar, savePerson } from '../services/people';
 import { playSuccessHaptic } from '../theme/haptics';

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NotesCardProps } from '../components/person/NotesCard';
 import { MAX_PERSON_NOTES_LENGTH } from '../constants/limits';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { updatePerson } from '../domain/personUpdates';
+import { updatePerson } from '../domain/person/personUpdates';
 import { describeFailure } from '../services/failureMessage';
 import type { ConfirmationRequest } from '../types/adapters/system';
 import type { Person } from '../types/entities';

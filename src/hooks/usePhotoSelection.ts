@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { listPhotoReferences, resolvePhotoReference } from '../domain/photoSelection';
 import { toggleId } from '../domain/records';
+import { listPhotoReferences, resolvePhotoReference } from '../domain/reel/photoSelection';
 import type { Moment } from '../types/entities';
 import { useJournal } from './useJournal';
 

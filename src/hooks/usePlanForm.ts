@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useNow } from '../contexts/ClockContext';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useLocale } from '../contexts/LocaleContext';
-import { summarizePlanAlert, summarizeReminderAlert, type AlertSummary } from '../domain/alertWording';
+import { summarizePlanAlert, summarizeReminderAlert, type AlertSummary } from '../domain/plan/alertWording';
 import {
   createPlanDraft,
   findPlanDraft,
@@ -13,7 +13,7 @@ import {
   toReminder,
   validatePlanDraft,
   type PlanDraft,
-} from '../domain/planDraft';
+} from '../domain/plan/planDraft';
 import { deleteAfterConfirmation, savePlanDraft } from '../services/plans';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { RouteParams } from '../types/navigation';

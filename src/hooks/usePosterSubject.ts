@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useLocale } from '../contexts/LocaleContext';
-import { findMoment, getMomentDetails } from '../domain/momentQueries';
-import { chooseDefaultYear, excludeArchivedMoments, samplePhotoIds } from '../domain/photoSelection';
+import { findMoment, getMomentDetails } from '../domain/moment/momentQueries';
 import {
   buildMomentPoster,
   buildYearPoster,
@@ -12,8 +11,9 @@ import {
   listPosterMoments,
   MAX_POSTER_PHOTO_COUNT,
   type PosterContent,
-} from '../domain/posterContent';
+} from '../domain/poster/posterContent';
 import { findById } from '../domain/records';
+import { chooseDefaultYear, excludeArchivedMoments, samplePhotoIds } from '../domain/reel/photoSelection';
 import type { RouteParams } from '../types/navigation';
 import { useJournal } from './useJournal';
 import { usePhotoSelection } from './usePhotoSelection';

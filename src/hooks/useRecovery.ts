@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Recovery } from '../components/backup/RecoveryOptions';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { listMoments } from '../domain/momentQueries';
+import { listMoments } from '../domain/moment/momentQueries';
 import { readSnapshot, type Snapshot } from '../services/backup/snapshot';
 import { openJournal } from '../services/openJournal';
 import { DisplayableError } from '../types/errors';

@@ -2,15 +2,15 @@ import { useState } from 'react';
 
 import type { ReelFormState } from '../components/reel/ReelForm';
 import { MAX_REEL_PHOTO_COUNT, MIN_REEL_PHOTO_COUNT } from '../constants/limits';
-import { chooseDefaultYear } from '../domain/photoSelection';
+import { chooseDefaultYear } from '../domain/reel/photoSelection';
 import {
   chooseInitialScope,
   countPhotosByYear,
   listScopeMoments,
   preselectPhotoIds,
   type ReelScope,
-} from '../domain/reelScopes';
-import { getDefaultReelTitle } from '../domain/reelWording';
+} from '../domain/reel/reelScopes';
+import { getDefaultReelTitle } from '../domain/reel/reelWording';
 import type { ReelContent } from '../services/reelSlideshow';
 import { titleSchema } from '../types/fieldSchemas';
 import { useJournal } from './useJournal';

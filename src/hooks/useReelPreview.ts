@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { PhotoLibraryExport } from '../components/story/PhotoLibraryNotice';
 import { useDependencies } from '../contexts/DependenciesContext';
-import type { ReelScope } from '../domain/reelScopes';
+import type { ReelScope } from '../domain/reel/reelScopes';
 import type { RenderedReel } from '../services/reelRendering';
 import { REEL_MIME_TYPE, saveReel } from '../services/reels';
 import { playSuccessHaptic } from '../theme/haptics';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { listMoments } from '../domain/momentQueries';
-import { buildSearchIndex, INDEX_BATCH_SIZE, type SearchIndex } from '../domain/search';
+import { listMoments } from '../domain/moment/momentQueries';
+import { buildSearchIndex, INDEX_BATCH_SIZE, type SearchIndex } from '../domain/search/search';
 import type { Journal } from '../types/journal';
 
 /**

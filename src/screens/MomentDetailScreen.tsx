@@ -7,7 +7,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { CoverPhotoLayout } from '../components/moment/CoverPhotoLayout';
 import { MomentOverview } from '../components/moment/MomentOverview';
-import { findMoment, getMomentDetails } from '../domain/momentQueries';
+import { findMoment, getMomentDetails } from '../domain/moment/momentQueries';
 import { useJournal } from '../hooks/useJournal';
 import { useMomentDeletion } from '../hooks/useMomentDeletion';
 import type { ScreenProps } from '../types/navigation';

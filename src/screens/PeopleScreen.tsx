@@ -10,8 +10,8 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { PeopleList } from '../components/person/PeopleList';
 import { useNow } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
-import { listOverduePeople } from '../domain/keepInTouch';
-import { sortPeopleByName } from '../domain/people';
+import { listOverduePeople } from '../domain/person/keepInTouch';
+import { sortPeopleByName } from '../domain/person/people';
 import { useJournal } from '../hooks/useJournal';
 import type { ScreenProps } from '../types/navigation';
 

@@ -15,7 +15,7 @@ import { AvatarField } from '../components/person/AvatarField';
 import { BirthdayField } from '../components/person/BirthdayField';
 import { NamesakeNotice } from '../components/person/NamesakeNotice';
 import { PersonAlertFields } from '../components/person/PersonAlertFields';
-import { validatePersonDraft } from '../domain/personDraft';
+import { validatePersonDraft } from '../domain/person/personDraft';
 import { useJournal } from '../hooks/useJournal';
 import { usePersonForm } from '../hooks/usePersonForm';
 import type { ScreenProps } from '../types/navigation';

@@ -7,7 +7,7 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { MergeCandidateList } from '../components/person/MergeCandidateList';
 import { MergeSummary } from '../components/person/MergeSummary';
 import { MergeTargetField } from '../components/person/MergeTargetField';
-import { previewMerge } from '../domain/personMerge';
+import { previewMerge } from '../domain/person/personMerge';
 import { findById } from '../domain/records';
 import { useJournal } from '../hooks/useJournal';
 import { usePersonMerge } from '../hooks/usePersonRemoval';

@@ -7,7 +7,7 @@ import { AppText } from '../components/common/AppText';
 import { IconButton } from '../components/common/IconButton';
 import { ZoomablePhoto } from '../components/moment/ZoomablePhoto';
 import { useTheme } from '../contexts/ThemeContext';
-import { findMoment, listMomentPhotos } from '../domain/momentQueries';
+import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
 import { useJournal } from '../hooks/useJournal';
 import { RADIUS, SPACING } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';

@@ -11,7 +11,7 @@ import { PeopleField } from '../components/person/PeopleField';
 import { AlertPermissionBanner } from '../components/plan/AlertPermissionBanner';
 import { ScheduleFields } from '../components/plan/ScheduleFields';
 import { useAlertPermission } from '../contexts/AlertPermissionContext';
-import { validatePlanDraft } from '../domain/planDraft';
+import { validatePlanDraft } from '../domain/plan/planDraft';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { usePlanForm } from '../hooks/usePlanForm';
 import type { ScreenProps } from '../types/navigation';

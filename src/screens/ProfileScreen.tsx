@@ -12,7 +12,7 @@ import { StatisticsCard } from '../components/common/StatisticsCard';
 import { SwitchRow } from '../components/common/SwitchRow';
 import { NotificationSettings } from '../components/plan/NotificationSettings';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
-import { listMoments, listPhotos } from '../domain/momentQueries';
+import { listMoments, listPhotos } from '../domain/moment/momentQueries';
 import { useAppLockSetting } from '../hooks/useAppLockSetting';
 import { useDataSection } from '../hooks/useDataSection';
 import { useEraseEverything } from '../hooks/useEraseEverything';

@@ -10,7 +10,7 @@ import { PhotoLibraryNotice } from '../components/story/PhotoLibraryNotice';
 import { SkippedPhotosNotice } from '../components/story/SkippedPhotosNotice';
 import { StoryActionBar } from '../components/story/StoryActionBar';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { formatReelLength } from '../domain/reelWording';
+import { formatReelLength } from '../domain/reel/reelWording';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useReelForm } from '../hooks/useReelForm';

@@ -10,8 +10,8 @@ import { SearchField } from '../components/common/SearchField';
 import { SearchFilterBar } from '../components/search/SearchFilterBar';
 import { SearchIntroduction } from '../components/search/SearchIntroduction';
 import { SearchResultList } from '../components/search/SearchResultList';
-import { listMomentYears } from '../domain/momentCounts';
-import { listPlaceSuggestions } from '../domain/placeSuggestions';
+import { listMomentYears } from '../domain/moment/momentCounts';
+import { listPlaceSuggestions } from '../domain/moment/placeSuggestions';
 import {
   EMPTY_FILTERS,
   hasFilters,
@@ -20,7 +20,7 @@ import {
   searchPeople,
   type SearchCriteria,
   type SearchFilters,
-} from '../domain/search';
+} from '../domain/search/search';
 import { useJournal } from '../hooks/useJournal';
 import { useSearchIndex } from '../hooks/useSearchIndex';
 import { SPACING } from '../theme/layout';

@@ -1,7 +1,7 @@
 import { findTypedFilm, truncateFilmTitle } from '../domain/films';
 import { buildMediaPath } from '../domain/mediaPaths';
 import { findById, upsertRecord } from '../domain/records';
-import { toTimestamp } from '../domain/timestamps';
+import { toTimestamp } from '../domain/time/timestamps';
 import {
   FILM_REQUEST_TIMEOUT_MS,
   FilmRequestRefusedError,

@@ -1,6 +1,6 @@
-import { convertDraftToMoment } from '../domain/momentDraft';
-import { findMoment, listMomentPhotos } from '../domain/momentQueries';
-import { removeMoment, upsertMoment } from '../domain/momentUpdates';
+import { convertDraftToMoment } from '../domain/moment/momentDraft';
+import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
+import { removeMoment, upsertMoment } from '../domain/moment/momentUpdates';
 import { findById } from '../domain/records';
 import type { Photo } from '../types/entities';
 import type { MomentDraft } from '../types/momentDraft';

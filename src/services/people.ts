@@ -1,7 +1,7 @@
 import { buildMediaPath } from '../domain/mediaPaths';
-import { convertDraftToPerson, type PersonDraft } from '../domain/personDraft';
-import { applyMerge } from '../domain/personMerge';
-import { removePerson } from '../domain/personUpdates';
+import { convertDraftToPerson, type PersonDraft } from '../domain/person/personDraft';
+import { applyMerge } from '../domain/person/personMerge';
+import { removePerson } from '../domain/person/personUpdates';
 import { findById, upsertRecord } from '../domain/records';
 import { personSchema } from '../types/entities';
 import { DisplayableError } from '../types/errors';

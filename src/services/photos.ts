@@ -1,5 +1,5 @@
-import { parseTakenAt } from '../domain/exif';
 import { buildMediaPath, getThumbnailMediaPath } from '../domain/mediaPaths';
+import { parseTakenAt } from '../domain/moment/exif';
 import { formatCount } from '../domain/wording';
 import type { PickedImage } from '../types/adapters/media';
 import type { Photo } from '../types/entities';

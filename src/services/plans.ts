@@ -1,7 +1,7 @@
-import { toPlan, toReminder, type PlanDraft, type PlanKind } from '../domain/planDraft';
-import { cancelPlan, completePlan } from '../domain/plans';
+import { toPlan, toReminder, type PlanDraft, type PlanKind } from '../domain/plan/planDraft';
+import { cancelPlan, completePlan } from '../domain/plan/plans';
 import { findById, removeRecord, upsertRecord } from '../domain/records';
-import { hasStarted } from '../domain/timestamps';
+import { hasStarted } from '../domain/time/timestamps';
 import type { ConfirmationRequest } from '../types/adapters/system';
 import { planSchema, reminderSchema, type Plan } from '../types/entities';
 import type { Dependencies } from './dependencies';

@@ -1,7 +1,7 @@
 import { MIN_REEL_PHOTO_COUNT } from '../constants/limits';
-import type { MomentPhoto } from '../domain/photoSelection';
-import { buildEncodeRequest, SECONDS_PER_PHOTO } from '../domain/reelFrames';
-import { TOO_FEW_PHOTOS_TITLE } from '../domain/reelWording';
+import type { MomentPhoto } from '../domain/reel/photoSelection';
+import { buildEncodeRequest, SECONDS_PER_PHOTO } from '../domain/reel/reelFrames';
+import { TOO_FEW_PHOTOS_TITLE } from '../domain/reel/reelWording';
 import type { FilePath } from '../types/adapters/fileStore';
 import { EncodeError } from '../types/adapters/reelEncoder';
 import { DisplayableError } from '../types/errors';

@@ -1,9 +1,9 @@
-import type { DateFormatter } from '../domain/dateFormatter';
-import type { MomentPhoto } from '../domain/photoSelection';
-import type { Slide, Slideshow } from '../domain/reelFrames';
-import { needsBackdrop } from '../domain/reelMotion';
-import { formatReelPeriod } from '../domain/reelWording';
-import { getCalendarDate } from '../domain/timestamps';
+import type { MomentPhoto } from '../domain/reel/photoSelection';
+import type { Slide, Slideshow } from '../domain/reel/reelFrames';
+import { needsBackdrop } from '../domain/reel/reelMotion';
+import { formatReelPeriod } from '../domain/reel/reelWording';
+import type { DateFormatter } from '../domain/time/dateFormatter';
+import { getCalendarDate } from '../domain/time/timestamps';
 import type { FilePath } from '../types/adapters/fileStore';
 import { EncodeError } from '../types/adapters/reelEncoder';
 import type { Moment } from '../types/entities';

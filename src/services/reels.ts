@@ -1,8 +1,8 @@
 import { buildMediaPath } from '../domain/mediaPaths';
 import { removeRecord, upsertRecord } from '../domain/records';
-import { findMomentPhotos, type ReelScope } from '../domain/reelScopes';
-import { getReelTitle } from '../domain/reelWording';
-import { toTimestamp } from '../domain/timestamps';
+import { findMomentPhotos, type ReelScope } from '../domain/reel/reelScopes';
+import { getReelTitle } from '../domain/reel/reelWording';
+import { toTimestamp } from '../domain/time/timestamps';
 import { reelSchema, type Reel } from '../types/entities';
 import type { Dependencies } from './dependencies';
 import { assertFreeSpace } from './freeSpace';

@@ -4,7 +4,7 @@ import { MAX_TITLE_LENGTH } from '../constants/limits';
 import { STORY_SIZE } from '../constants/storyFormat';
 import { buildMediaPath } from '../domain/mediaPaths';
 import { removeRecord } from '../domain/records';
-import { toTimestamp } from '../domain/timestamps';
+import { toTimestamp } from '../domain/time/timestamps';
 import type { FilePath } from '../types/adapters/fileStore';
 import { storyPosterSchema, type StoryPoster } from '../types/entities';
 import type { Dependencies } from './dependencies';

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { buildAlertSchedule } from '../domain/alertSchedule';
+import { buildAlertSchedule } from '../domain/plan/alertSchedule';
 import { findById } from '../domain/records';
 import type { NotificationPermission, ScheduledAlert } from '../types/adapters/notifications';
 import type { Dependencies } from './dependencies';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listMoments } from '../../src/domain/momentQueries';
+import { listMoments } from '../../src/domain/moment/momentQueries';
 import { listPendingTitles, waitForAlertSync } from '../support/alerts';
 import { buildMoment, buildPerson, buildPlan } from '../support/builders';
 import { createDevice, readStoredJournal } from '../support/device';

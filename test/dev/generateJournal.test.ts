@@ -1,6 +1,6 @@
 import { generateJournal } from '../../dev/journals/generateJournal';
-import { listMoments, listMomentsWithPerson, listPhotos } from '../../src/domain/momentQueries';
-import { getCalendarDate, hasStarted } from '../../src/domain/timestamps';
+import { listMoments, listMomentsWithPerson, listPhotos } from '../../src/domain/moment/momentQueries';
+import { getCalendarDate, hasStarted } from '../../src/domain/time/timestamps';
 import type { Journal } from '../../src/types/journal';
 import { setTimeZone } from '../support/timeZone';
 import { listDanglingIds, listInvalidRecords } from './journalIntegrity';

@@ -1,4 +1,4 @@
-import { listMoments, listPhotos } from '../../src/domain/momentQueries';
+import { listMoments, listPhotos } from '../../src/domain/moment/momentQueries';
 import { findById } from '../../src/domain/records';
 import {
   filmSchema,

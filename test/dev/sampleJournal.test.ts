@@ -10,9 +10,9 @@ import {
   listMomentsOnDate,
   listMomentsWithPerson,
   listPhotos,
-} from '../../src/domain/momentQueries';
-import { getAnniversary } from '../../src/domain/relationship';
-import { hasStarted } from '../../src/domain/timestamps';
+} from '../../src/domain/moment/momentQueries';
+import { getAnniversary } from '../../src/domain/person/relationship';
+import { hasStarted } from '../../src/domain/time/timestamps';
 import { MOMENT_TYPES } from '../../src/types/entities';
 import { setTimeZone } from '../support/timeZone';
 import { listDanglingIds, listInvalidRecords } from './journalIntegrity';

@@ -1,6 +1,6 @@
-import { buildAlertSchedule } from '../../src/domain/alertSchedule';
-import { addCalendarDays } from '../../src/domain/calendar';
-import { removeMoment } from '../../src/domain/momentUpdates';
+import { removeMoment } from '../../src/domain/moment/momentUpdates';
+import { buildAlertSchedule } from '../../src/domain/plan/alertSchedule';
+import { addCalendarDays } from '../../src/domain/time/calendar';
 import {
   buildJournal,
   buildMoment,

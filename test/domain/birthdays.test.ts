@@ -1,4 +1,9 @@
-import { convertContactBirthday, joinBirthday, splitBirthday, validateBirthday } from '../../src/domain/birthdays';
+import {
+  convertContactBirthday,
+  joinBirthday,
+  splitBirthday,
+  validateBirthday,
+} from '../../src/domain/person/birthdays';
 
 const TODAY = '2027-01-09';
 

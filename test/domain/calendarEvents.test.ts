@@ -1,5 +1,5 @@
-import { listEventsOnDate, listEventsWithPerson, listUpcomingEvents } from '../../src/domain/calendarEvents';
-import { formatEventTitle } from '../../src/domain/eventWording';
+import { listEventsOnDate, listEventsWithPerson, listUpcomingEvents } from '../../src/domain/plan/calendarEvents';
+import { formatEventTitle } from '../../src/domain/plan/eventWording';
 import { buildJournal, buildMoment, buildPerson, buildPlan, buildReminder } from '../support/builders';
 
 const NOW = new Date('2027-01-09T12:00:00Z');

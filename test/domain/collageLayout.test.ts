@@ -1,4 +1,4 @@
-import { getPrintLayout } from '../../src/domain/collageLayout';
+import { getPrintLayout } from '../../src/domain/poster/collageLayout';
 
 it.each([1, 2, 3, 4])('keeps %i square prints inside the collage', (photoCount) => {
   for (let photoIndex = 0; photoIndex < photoCount; photoIndex += 1) {

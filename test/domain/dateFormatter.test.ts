@@ -1,4 +1,4 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { setTimeZone } from '../support/timeZone';
 
 const createFormatter = (languageTag, uses24HourClock = false) =>

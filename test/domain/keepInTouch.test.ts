@@ -1,4 +1,4 @@
-import { getMeetupDueDate, listOverduePeople } from '../../src/domain/keepInTouch';
+import { getMeetupDueDate, listOverduePeople } from '../../src/domain/person/keepInTouch';
 import { buildJournal, buildMoment, buildPerson, buildPlan } from '../support/builders';
 
 const NOW = new Date('2027-01-09T12:00:00Z');

@@ -5,7 +5,7 @@ import {
   moveDraftStart,
   suggestStartFromPhotos,
   validateDraft,
-} from '../../src/domain/momentDraft';
+} from '../../src/domain/moment/momentDraft';
 import { buildPhoto } from '../support/builders';
 
 const NOW = new Date('2027-01-09T12:00:45Z');

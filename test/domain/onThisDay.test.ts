@@ -1,4 +1,4 @@
-import { formatElapsedTime, listOnThisDayMoments } from '../../src/domain/onThisDay';
+import { formatElapsedTime, listOnThisDayMoments } from '../../src/domain/moment/onThisDay';
 import type { Moment } from '../../src/types/entities';
 import { buildJournal, buildMoment, buildPerson, type JournalContent } from '../support/builders';
 

@@ -1,4 +1,4 @@
-import { filterPeople, listRecentPeople, sortPeopleByName } from '../../src/domain/people';
+import { filterPeople, listRecentPeople, sortPeopleByName } from '../../src/domain/person/people';
 import { formatPeople } from '../../src/domain/wording';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
 

@@ -1,7 +1,7 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { listPersonFacts } from '../../src/domain/personFacts';
-import { formatLastMeetup, formatMeetupInterval } from '../../src/domain/personWording';
-import { countWeeklyMeetups } from '../../src/domain/weeklyMeetups';
+import { listPersonFacts } from '../../src/domain/person/personFacts';
+import { formatLastMeetup, formatMeetupInterval } from '../../src/domain/person/personWording';
+import { countWeeklyMeetups } from '../../src/domain/person/weeklyMeetups';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
 import { setTimeZone } from '../support/timeZone';
 

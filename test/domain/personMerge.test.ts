@@ -1,4 +1,4 @@
-import { listMergeCandidates, previewMerge } from '../../src/domain/personMerge';
+import { listMergeCandidates, previewMerge } from '../../src/domain/person/personMerge';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
 
 function buildPreview(targetFields, sourceFields, content = {}) {

@@ -1,4 +1,4 @@
-import { chooseDefaultYear, samplePhotoIds } from '../../src/domain/photoSelection';
+import { chooseDefaultYear, samplePhotoIds } from '../../src/domain/reel/photoSelection';
 import { buildMoment } from '../support/builders';
 
 function buildMoments(...photoIdLists: string[][]) {

@@ -1,4 +1,4 @@
-import { listPlaceSuggestions } from '../../src/domain/placeSuggestions';
+import { listPlaceSuggestions } from '../../src/domain/moment/placeSuggestions';
 import { buildJournal, buildMoment } from '../support/builders';
 
 const { months } = buildJournal({

@@ -1,6 +1,6 @@
-import { summarizePlanAlert, summarizeReminderAlert } from '../../src/domain/alertWording';
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { createPlanDraft, findPlanDraft, toPlan, validatePlanDraft } from '../../src/domain/planDraft';
+import { summarizePlanAlert, summarizeReminderAlert } from '../../src/domain/plan/alertWording';
+import { createPlanDraft, findPlanDraft, toPlan, validatePlanDraft } from '../../src/domain/plan/planDraft';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildPerson, buildPlan, buildReminder } from '../support/builders';
 
 const NOW = new Date('2027-01-09T12:00:00Z');

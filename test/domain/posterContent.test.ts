@@ -1,5 +1,5 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { buildMomentPoster, buildYearPoster, listPosterMoments } from '../../src/domain/posterContent';
+import { buildMomentPoster, buildYearPoster, listPosterMoments } from '../../src/domain/poster/posterContent';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import type { Moment } from '../../src/types/entities';
 import { buildFilm, buildJournal, buildMoment, buildPerson } from '../support/builders';
 

@@ -1,5 +1,5 @@
-import { buildEncodeRequest, type Slide } from '../../src/domain/reelFrames';
-import { needsBackdrop } from '../../src/domain/reelMotion';
+import { buildEncodeRequest, type Slide } from '../../src/domain/reel/reelFrames';
+import { needsBackdrop } from '../../src/domain/reel/reelMotion';
 import type { FilePath } from '../../src/types/adapters/fileStore';
 import type { PixelSize } from '../../src/types/adapters/media';
 import type { EncodeRequest, FrameLayer } from '../../src/types/adapters/reelEncoder';

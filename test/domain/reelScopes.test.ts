@@ -6,7 +6,7 @@ import {
   listScopeMoments,
   preselectPhotoIds,
   type ReelScope,
-} from '../../src/domain/reelScopes';
+} from '../../src/domain/reel/reelScopes';
 import type { Moment } from '../../src/types/entities';
 import { buildJournal, buildMoment, buildPerson, buildReel } from '../support/builders';
 

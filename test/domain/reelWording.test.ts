@@ -1,5 +1,5 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { formatReelPeriod, getReelTitle } from '../../src/domain/reelWording';
+import { formatReelPeriod, getReelTitle } from '../../src/domain/reel/reelWording';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildPerson, buildReel } from '../support/builders';
 
 it.each([

@@ -1,4 +1,4 @@
-import { countMeetups, findLastMeetup, getAnniversary } from '../../src/domain/relationship';
+import { countMeetups, findLastMeetup, getAnniversary } from '../../src/domain/person/relationship';
 import { buildMoment } from '../support/builders';
 import { setTimeZone } from '../support/timeZone';
 

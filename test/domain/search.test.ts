@@ -1,4 +1,4 @@
-import { getMomentDetails } from '../../src/domain/momentQueries';
+import { getMomentDetails } from '../../src/domain/moment/momentQueries';
 import {
   buildSearchIndex,
   EMPTY_FILTERS,
@@ -6,8 +6,8 @@ import {
   searchMoments,
   searchPeople,
   type SearchFilters,
-} from '../../src/domain/search';
-import { formatSearchResult } from '../../src/domain/searchWording';
+} from '../../src/domain/search/search';
+import { formatSearchResult } from '../../src/domain/search/searchWording';
 import type { Moment } from '../../src/types/entities';
 import { buildFilm, buildJournal, buildMoment, buildPerson } from '../support/builders';
 

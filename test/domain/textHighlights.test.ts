@@ -1,5 +1,5 @@
-import { parseSearchTerms } from '../../src/domain/search';
-import { buildExcerpt, splitAtMatches } from '../../src/domain/textHighlights';
+import { parseSearchTerms } from '../../src/domain/search/search';
+import { buildExcerpt, splitAtMatches } from '../../src/domain/search/textHighlights';
 
 function bracketMatches(text: string, query: string) {
   const segments = splitAtMatches(text, parseSearchTerms(query));

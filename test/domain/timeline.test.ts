@@ -1,4 +1,4 @@
-import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../../src/domain/timeline';
+import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../../src/domain/moment/timeline';
 import { buildJournal, buildMoment } from '../support/builders';
 import { setTimeZone } from '../support/timeZone';
 

@@ -1,5 +1,5 @@
-import { parseTakenAt } from '../../src/domain/exif';
-import { moveTimestamp } from '../../src/domain/timestamps';
+import { parseTakenAt } from '../../src/domain/moment/exif';
+import { moveTimestamp } from '../../src/domain/time/timestamps';
 import { setTimeZone } from '../support/timeZone';
 
 beforeEach(() => setTimeZone('Europe/Madrid'));

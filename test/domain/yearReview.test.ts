@@ -1,7 +1,7 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { buildMoodCalendar, countLeadingCells, formatMoodCounts } from '../../src/domain/moodCalendar';
-import { formatMonthSummary, formatTypeSummary } from '../../src/domain/reviewWording';
-import { buildYearReview, countStartedMomentsByYear, findYearReel } from '../../src/domain/yearReview';
+import { buildMoodCalendar, countLeadingCells, formatMoodCounts } from '../../src/domain/review/moodCalendar';
+import { formatMonthSummary, formatTypeSummary } from '../../src/domain/review/reviewWording';
+import { buildYearReview, countStartedMomentsByYear, findYearReel } from '../../src/domain/review/yearReview';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import type { Moment } from '../../src/types/entities';
 import { buildFilm, buildJournal, buildMoment, buildPerson, buildReel } from '../support/builders';
 

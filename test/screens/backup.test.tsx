@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 
-import { listMoments } from '../../src/domain/momentQueries';
+import { listMoments } from '../../src/domain/moment/momentQueries';
 import { createDependenciesWithFiles, FULL_JOURNAL, readDeviceContent, selectDocument } from '../support/backup';
 import { buildMoment } from '../support/builders';
 import { createDevice, readStoredJournal } from '../support/device';

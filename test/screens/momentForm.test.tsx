@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listMoments } from '../../src/domain/momentQueries';
+import { listMoments } from '../../src/domain/moment/momentQueries';
 import { buildMoment, buildPerson } from '../support/builders';
 import { readStoredJournal } from '../support/device';
 import {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addCalendarDays } from '../../src/domain/calendar';
+import { addCalendarDays } from '../../src/domain/time/calendar';
 import { buildMoment, buildPerson } from '../support/builders';
 import { openPeople, openSamProfile, readStoredPeople } from '../support/people';
 import { advanceTime, changeAppState, enterText, pressButton, pressControl } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { INDEX_BATCH_SIZE } from '../../src/domain/search';
+import { INDEX_BATCH_SIZE } from '../../src/domain/search/search';
 import { LIGHT_COLORS } from '../../src/theme/colors';
 import { buildMoment, buildPerson, type JournalContent } from '../support/builders';
 import { advanceTime, enterText, launchApp, pressButton, pressControl } from '../support/renderApp';

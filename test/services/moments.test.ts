@@ -1,5 +1,5 @@
-import { convertMomentToDraft } from '../../src/domain/momentDraft';
-import { findMoment } from '../../src/domain/momentQueries';
+import { convertMomentToDraft } from '../../src/domain/moment/momentDraft';
+import { findMoment } from '../../src/domain/moment/momentQueries';
 import { deleteMoment, discardMomentDraft, saveMoment } from '../../src/services/moments';
 import { buildMoment, buildPhoto, buildPlan, buildReel } from '../support/builders';
 import { createTestDependencies, readStoredJournal } from '../support/device';

@@ -1,6 +1,6 @@
-import { listMoments } from '../../src/domain/momentQueries';
-import { createPersonDraft } from '../../src/domain/personDraft';
-import { updatePerson } from '../../src/domain/personUpdates';
+import { listMoments } from '../../src/domain/moment/momentQueries';
+import { createPersonDraft } from '../../src/domain/person/personDraft';
+import { updatePerson } from '../../src/domain/person/personUpdates';
 import { deletePerson, mergePeople, pickAvatar, savePerson } from '../../src/services/people';
 import { buildMoment, buildPerson, buildPlan, buildReel, buildReminder } from '../support/builders';
 import { createTestDependencies, readStoredJournal } from '../support/device';

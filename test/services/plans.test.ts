@@ -1,5 +1,5 @@
-import { listMoments } from '../../src/domain/momentQueries';
-import { createPlanDraft } from '../../src/domain/planDraft';
+import { listMoments } from '../../src/domain/moment/momentQueries';
+import { createPlanDraft } from '../../src/domain/plan/planDraft';
 import {
   cancelAfterConfirmation,
   deleteAfterConfirmation,

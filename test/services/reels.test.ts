@@ -1,5 +1,5 @@
-import { createDateFormatter } from '../../src/domain/dateFormatter';
-import { findMomentPhotos } from '../../src/domain/reelScopes';
+import { findMomentPhotos } from '../../src/domain/reel/reelScopes';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { renderReel } from '../../src/services/reelRendering';
 import { deleteReel, rebuildReel, saveReel } from '../../src/services/reels';
 import type { RenderOptions } from '../../src/services/reelSlideshow';

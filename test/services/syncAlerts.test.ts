@@ -1,5 +1,5 @@
-import { addCalendarDays } from '../../src/domain/calendar';
 import { EMPTY_JOURNAL, updateSettings } from '../../src/domain/journal';
+import { addCalendarDays } from '../../src/domain/time/calendar';
 import { syncAlerts } from '../../src/services/syncAlerts';
 import type { Journal } from '../../src/types/journal';
 import { buildMoment, buildPerson, buildPlan, buildReminder, type JournalContent } from '../support/builders';

@@ -1,8 +1,8 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { generateJournal } from '../../dev/journals/generateJournal';
 import { updateSettings } from '../../src/domain/journal';
-import { listMoments } from '../../src/domain/momentQueries';
-import { removeMoment, upsertMoment } from '../../src/domain/momentUpdates';
+import { listMoments } from '../../src/domain/moment/momentQueries';
+import { removeMoment, upsertMoment } from '../../src/domain/moment/momentUpdates';
 import { createJournalStore } from '../../src/stores/journalStore';
 import { splitIntoChunks } from '../../src/stores/storageFormat';
 import { buildJournal, buildMoment } from '../support/builders';

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { listMediaPaths } from '../../src/domain/backup/backupDocument';
 import { resolveMediaPath } from '../../src/domain/mediaPaths';
-import { listPhotos } from '../../src/domain/momentQueries';
+import { listPhotos } from '../../src/domain/moment/momentQueries';
 import { exportBackup } from '../../src/services/backup/exportBackup';
 import { importBackup } from '../../src/services/backup/importBackup';
 import { inspectBackup } from '../../src/services/backup/inspectBackup';

@@ -1,6 +1,6 @@
 import { createFakeAdapters, type FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { resolveMediaPath } from '../../src/domain/mediaPaths';
-import { listPhotos } from '../../src/domain/momentQueries';
+import { listPhotos } from '../../src/domain/moment/momentQueries';
 import { createDependencies, type Dependencies } from '../../src/services/dependencies';
 import type { Journal } from '../../src/types/journal';
 import { buildJournal, type JournalContent } from './builders';

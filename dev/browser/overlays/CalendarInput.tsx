@@ -7,7 +7,7 @@ import {
   listWeekDates,
   parseCalendarDate,
   toCalendarDate,
-} from '../../../src/domain/calendar';
+} from '../../../src/domain/time/calendar';
 import type { LocaleSettings } from '../../../src/types/adapters/system';
 import type { CalendarDate } from '../../../src/types/time';
 import { NumberSelect } from './NumberSelect';

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 
 import { buildMediaPath } from '../../../src/domain/mediaPaths';
-import { toTimestamp } from '../../../src/domain/timestamps';
+import { toTimestamp } from '../../../src/domain/time/timestamps';
 import { MOMENT_TYPES, MOODS, type Film, type Moment, type Photo } from '../../../src/types/entities';
 import { SCENE_NAMES, SCENE_SIZES } from '../scenes';
 import type { Random } from './random';

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../src/domain/calendar';
+import { addCalendarDays } from '../../../src/domain/time/calendar';
 import type { Person } from '../../../src/types/entities';
 import type { Birthday, Timestamp } from '../../../src/types/time';
 import type { Random } from './random';

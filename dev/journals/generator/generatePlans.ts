@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../src/domain/calendar';
+import { addCalendarDays } from '../../../src/domain/time/calendar';
 import { ALERT_OFFSETS_MIN, type Person, type Plan, type Reminder } from '../../../src/types/entities';
 import type { CalendarDate } from '../../../src/types/time';
 import { buildTimestamp } from '../buildTimestamp';

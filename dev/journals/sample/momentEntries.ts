@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { addCalendarDays, getDateInYear, getNextYearlyDate, getYear } from '../../../src/domain/calendar';
+import { addCalendarDays, getDateInYear, getNextYearlyDate, getYear } from '../../../src/domain/time/calendar';
 import { MOMENT_TYPES, MOODS } from '../../../src/types/entities';
 import { clockTimeSchema } from '../../../src/types/fieldSchemas';
 import type { CalendarDate } from '../../../src/types/time';

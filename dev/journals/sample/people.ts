@@ -1,5 +1,5 @@
-import { addCalendarDays, getDateInYear, getYear } from '../../../src/domain/calendar';
 import { buildMediaPath } from '../../../src/domain/mediaPaths';
+import { addCalendarDays, getDateInYear, getYear } from '../../../src/domain/time/calendar';
 import { personSchema, type Person } from '../../../src/types/entities';
 import type { CalendarDate, Timestamp } from '../../../src/types/time';
 import { buildTimestamp } from '../buildTimestamp';

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../src/domain/calendar';
+import { addCalendarDays } from '../../../src/domain/time/calendar';
 import type { Plan, Reminder } from '../../../src/types/entities';
 import type { CalendarDate } from '../../../src/types/time';
 import { buildTimestamp } from '../buildTimestamp';

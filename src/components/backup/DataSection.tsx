@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext';
 import type { StorageUsage } from '../../domain/backup/storageUsage';
 import { formatByteCount, sumByteCounts } from '../../domain/byteCounts';
-import { getCalendarDate } from '../../domain/timestamps';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import { SPACING } from '../../theme/layout';
 import type { Timestamp } from '../../types/time';
 import { Banner } from '../common/Banner';

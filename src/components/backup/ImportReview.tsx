@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import type { JournalCounts } from '../../domain/backup/journalCounts';
-import { getCalendarDate, getClockTime } from '../../domain/timestamps';
+import { getCalendarDate, getClockTime } from '../../domain/time/timestamps';
 import type { Timestamp } from '../../types/time';
 import { ActionBar } from '../common/ActionBar';
 import { Banner } from '../common/Banner';

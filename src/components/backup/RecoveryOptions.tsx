@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getCalendarDate, getClockTime } from '../../domain/timestamps';
+import { getCalendarDate, getClockTime } from '../../domain/time/timestamps';
 import { formatCount, joinDetails } from '../../domain/wording';
 import type { Timestamp } from '../../types/time';
 import { ActionBar } from '../common/ActionBar';

@@ -5,7 +5,7 @@ import { Path, Svg } from 'react-native-svg';
 
 import { useToday } from '../../contexts/ClockContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { parseCalendarDate } from '../../domain/calendar';
+import { parseCalendarDate } from '../../domain/time/calendar';
 
 const FAR_HILL_PATH = 'M0 78C30 54 64 50 108 64S196 92 252 62S350 8 390 52V240H0Z';
 const NEAR_HILL_PATH = 'M0 100C56 110 116 110 186 88S320 58 390 100V240H0Z';

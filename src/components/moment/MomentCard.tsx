@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { formatMomentTitle, MOOD_LABELS } from '../../domain/momentWording';
-import { getClockTime } from '../../domain/timestamps';
+import { formatMomentTitle, MOOD_LABELS } from '../../domain/moment/momentWording';
+import { getClockTime } from '../../domain/time/timestamps';
 import { joinDetails } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { MomentDetails } from '../../types/journal';

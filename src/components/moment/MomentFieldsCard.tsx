@@ -2,7 +2,7 @@ import type { FormikErrors } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDefaultEnd, moveDraftStart } from '../../domain/momentDraft';
+import { getDefaultEnd, moveDraftStart } from '../../domain/moment/momentDraft';
 import type { MomentDraft } from '../../types/momentDraft';
 import { AppTextInput } from '../common/AppTextInput';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatMomentPeriod, formatMomentTitle, MOOD_LABELS } from '../../domain/momentWording';
+import { formatMomentPeriod, formatMomentTitle, MOOD_LABELS } from '../../domain/moment/momentWording';
 import { formatCount, getShortName } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { MomentDetails } from '../../types/journal';

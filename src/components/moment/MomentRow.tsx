@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { getDayOfMonth } from '../../domain/calendar';
-import { formatMomentSummary, formatMomentTitle, MOMENT_TYPE_TITLES } from '../../domain/momentWording';
-import { getCalendarDate } from '../../domain/timestamps';
+import { formatMomentSummary, formatMomentTitle, MOMENT_TYPE_TITLES } from '../../domain/moment/momentWording';
+import { getDayOfMonth } from '../../domain/time/calendar';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import type { MomentDetails } from '../../types/journal';
 import { DatedRow } from './DatedRow';
 

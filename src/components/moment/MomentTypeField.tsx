@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { MOMENT_TYPE_LABELS } from '../../domain/momentWording';
+import { MOMENT_TYPE_LABELS } from '../../domain/moment/momentWording';
 import { MOMENT_TYPE_ICONS } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { MOMENT_TYPES, type MomentType } from '../../types/entities';

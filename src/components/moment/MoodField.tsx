@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MOOD_LABELS } from '../../domain/momentWording';
+import { MOOD_LABELS } from '../../domain/moment/momentWording';
 import { MOODS, type Mood } from '../../types/entities';
 import { ROUND_OPTION_SIZE, RoundOption } from '../common/RoundOption';
 import { Section } from '../common/Section';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { getCalendarDate } from '../../domain/timestamps';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import type { Timestamp } from '../../types/time';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

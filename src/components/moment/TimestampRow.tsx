@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getCalendarDate, getClockTime, moveTimestamp } from '../../domain/timestamps';
+import { getCalendarDate, getClockTime, moveTimestamp } from '../../domain/time/timestamps';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
 import type { Timestamp } from '../../types/time';

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View, type TextStyle } from 
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { EMPTY_BIRTHDAY_PARTS, joinBirthday, type BirthdayParts } from '../../domain/birthdays';
+import { EMPTY_BIRTHDAY_PARTS, joinBirthday, type BirthdayParts } from '../../domain/person/birthdays';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { AppTextInput } from '../common/AppTextInput';

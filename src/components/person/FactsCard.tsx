@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
-import { listPersonFacts, type PersonFact } from '../../domain/personFacts';
+import { listPersonFacts, type PersonFact } from '../../domain/person/personFacts';
 import type { IconName } from '../../theme/icons';
 import type { Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';

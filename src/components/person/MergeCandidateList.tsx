@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { listMomentsWithPerson } from '../../domain/momentQueries';
-import { filterPeople, sortPeopleByName } from '../../domain/people';
-import { listMergeCandidates } from '../../domain/personMerge';
+import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
+import { filterPeople, sortPeopleByName } from '../../domain/person/people';
+import { listMergeCandidates } from '../../domain/person/personMerge';
 import { SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { isArchived } from '../../domain/people';
-import type { ConflictField, MergePreview } from '../../domain/personMerge';
-import { formatBirthday, formatMeetupInterval } from '../../domain/personWording';
+import { isArchived } from '../../domain/person/people';
+import type { ConflictField, MergePreview } from '../../domain/person/personMerge';
+import { formatBirthday, formatMeetupInterval } from '../../domain/person/personWording';
 import { formatCount } from '../../domain/wording';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { listMomentsWithPerson } from '../../domain/momentQueries';
+import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
 import { formatCount, joinDetails } from '../../domain/wording';
 import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { listMomentsWithPerson } from '../../domain/momentQueries';
+import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatMeetupInterval } from '../../domain/personWording';
+import { formatMeetupInterval } from '../../domain/person/personWording';
 import { getShortName } from '../../domain/wording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';

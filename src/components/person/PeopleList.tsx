@@ -2,8 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listMomentsWithPerson } from '../../domain/momentQueries';
-import { filterPeople, isArchived } from '../../domain/people';
+import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
+import { filterPeople, isArchived } from '../../domain/person/people';
 import { SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { filterPeople, isArchived, listNamesakes, sortPeopleByName } from '../../domain/people';
+import { filterPeople, isArchived, listNamesakes, sortPeopleByName } from '../../domain/person/people';
 import { SPACING } from '../../theme/layout';
 import { personSchema, type Person } from '../../types/entities';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { joinBirthday } from '../../domain/birthdays';
-import type { PersonDraft } from '../../domain/personDraft';
-import { MEETUP_INTERVAL_OPTIONS } from '../../domain/personWording';
+import { joinBirthday } from '../../domain/person/birthdays';
+import type { PersonDraft } from '../../domain/person/personDraft';
+import { MEETUP_INTERVAL_OPTIONS } from '../../domain/person/personWording';
 import { AppText } from '../common/AppText';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { RowGroup } from '../common/RowGroup';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { isArchived } from '../../domain/people';
+import { isArchived } from '../../domain/person/people';
 import { joinDetails } from '../../domain/wording';
 import type { Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';

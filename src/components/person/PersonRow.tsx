@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../contexts/ClockContext';
-import { isArchived } from '../../domain/people';
-import { formatLastMeetup } from '../../domain/personWording';
+import { isArchived } from '../../domain/person/people';
+import { formatLastMeetup } from '../../domain/person/personWording';
 import { joinDetails } from '../../domain/wording';
 import type { Moment, Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';

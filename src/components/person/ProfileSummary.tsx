@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../contexts/ClockContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatLastMeetup } from '../../domain/personWording';
-import { countMeetups } from '../../domain/relationship';
+import { formatLastMeetup } from '../../domain/person/personWording';
+import { countMeetups } from '../../domain/person/relationship';
 import { formatCount, joinDetails } from '../../domain/wording';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';

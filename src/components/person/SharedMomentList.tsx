@@ -2,9 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getYear } from '../../domain/calendar';
-import { getMomentDetails } from '../../domain/momentQueries';
-import { countMomentsByYear } from '../../domain/posterContent';
+import { getMomentDetails } from '../../domain/moment/momentQueries';
+import { countMomentsByYear } from '../../domain/poster/posterContent';
+import { getYear } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { Moment } from '../../types/entities';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { countWeeklyMeetups } from '../../domain/weeklyMeetups';
+import { countWeeklyMeetups } from '../../domain/person/weeklyMeetups';
 import { SPACING } from '../../theme/layout';
 import type { Moment } from '../../types/entities';
 import { AppText } from '../common/AppText';

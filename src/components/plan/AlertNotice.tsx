@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import type { AlertSummary } from '../../domain/alertWording';
+import type { AlertSummary } from '../../domain/plan/alertWording';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { getEventSourceId, listEventPeople } from '../../domain/calendarEvents';
+import { getEventSourceId, listEventPeople } from '../../domain/plan/calendarEvents';
 import type { CalendarEvent } from '../../types/calendarEvent';
 import type { Person } from '../../types/entities';
 import { Button } from '../common/Button';

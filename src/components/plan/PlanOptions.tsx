@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { AlertSummary } from '../../domain/alertWording';
-import { ALERT_OFFSET_LABELS } from '../../domain/eventWording';
+import type { AlertSummary } from '../../domain/plan/alertWording';
+import { ALERT_OFFSET_LABELS } from '../../domain/plan/eventWording';
 import type { Plan } from '../../types/entities';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';

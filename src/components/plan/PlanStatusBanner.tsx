@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { PlanStatus } from '../../domain/plans';
+import type { PlanStatus } from '../../domain/plan/plans';
 import { Banner } from '../common/Banner';
 
 /** Renders nothing for an upcoming plan. */

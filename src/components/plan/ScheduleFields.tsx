@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { AlertSummary } from '../../domain/alertWording';
-import { ALERT_OFFSET_LABELS } from '../../domain/eventWording';
-import type { PlanDraft } from '../../domain/planDraft';
+import type { AlertSummary } from '../../domain/plan/alertWording';
+import { ALERT_OFFSET_LABELS } from '../../domain/plan/eventWording';
+import type { PlanDraft } from '../../domain/plan/planDraft';
 import { ALERT_OFFSETS_MIN, type AlertOffsetMin } from '../../types/entities';
 import { ChipRow } from '../common/Chip';
 import { ChoiceChips } from '../common/ChoiceChips';

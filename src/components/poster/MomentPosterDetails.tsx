@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MomentPosterContent } from '../../domain/posterContent';
+import type { MomentPosterContent } from '../../domain/poster/posterContent';
 import type { TextBox } from '../../domain/textFitting';
 import { joinDetails } from '../../domain/wording';
 import type { PosterTheme } from '../../theme/posterThemes';

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STORY_SIZE } from '../../constants/storyFormat';
-import type { PosterContent } from '../../domain/posterContent';
+import type { PosterContent } from '../../domain/poster/posterContent';
 import type { TextBox } from '../../domain/textFitting';
 import type { PosterTheme } from '../../theme/posterThemes';
 import { CanvasText } from '../story/CanvasText';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMedia } from '../../contexts/MediaContext';
-import { getPrintLayout } from '../../domain/collageLayout';
+import { getPrintLayout } from '../../domain/poster/collageLayout';
 import { PRINT_BORDER_COLOR, PRINT_SHADOW } from '../../theme/posterThemes';
 import type { Photo } from '../../types/entities';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PosterMonth } from '../../domain/posterContent';
+import type { PosterMonth } from '../../domain/poster/posterContent';
 import type { TextBox } from '../../domain/textFitting';
 import { MOMENT_TYPE_ICONS } from '../../theme/icons';
 import type { PosterTheme } from '../../theme/posterThemes';

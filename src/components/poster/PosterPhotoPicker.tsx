@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { MAX_POSTER_PHOTO_COUNT } from '../../domain/posterContent';
+import { MAX_POSTER_PHOTO_COUNT } from '../../domain/poster/posterContent';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { PhotoSelectionHeading } from '../story/PhotoSelectionHeading';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PosterStatistic } from '../../domain/posterContent';
+import type { PosterStatistic } from '../../domain/poster/posterContent';
 import type { TextBox } from '../../domain/textFitting';
 import type { PosterTheme } from '../../theme/posterThemes';
 import { CanvasText } from '../story/CanvasText';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatReelLength } from '../../domain/reelWording';
+import { formatReelLength } from '../../domain/reel/reelWording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { POSTER_THEMES, REEL_COLORS } from '../../theme/posterThemes';
 import { COMPACT_FONT_SCALE, FONT_FAMILIES } from '../../theme/typography';

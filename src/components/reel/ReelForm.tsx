@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_REEL_PHOTO_COUNT } from '../../constants/limits';
-import type { ReelScope } from '../../domain/reelScopes';
-import { formatReelLength, TOO_FEW_PHOTOS_TITLE } from '../../domain/reelWording';
+import type { ReelScope } from '../../domain/reel/reelScopes';
+import { formatReelLength, TOO_FEW_PHOTOS_TITLE } from '../../domain/reel/reelWording';
 import { SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { Person } from '../../types/entities';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { findById } from '../../domain/records';
-import type { ReelScope } from '../../domain/reelScopes';
+import type { ReelScope } from '../../domain/reel/reelScopes';
 import type { Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';
 import { ChoiceChips } from '../common/ChoiceChips';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useMedia } from '../../contexts/MediaContext';
-import { getCalendarDate } from '../../domain/timestamps';
+import type { WatchedFilm } from '../../domain/review/yearReview';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import { formatCount } from '../../domain/wording';
-import type { WatchedFilm } from '../../domain/yearReview';
 import { FilmPoster } from '../film/FilmPoster';
 import { ReviewCard } from './ReviewCard';
 import { TileList } from './TileList';

@@ -4,8 +4,8 @@ import { Rect, Svg } from 'react-native-svg';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { MoodMonth } from '../../domain/moodCalendar';
-import { formatMonthSummary } from '../../domain/reviewWording';
+import type { MoodMonth } from '../../domain/review/moodCalendar';
+import { formatMonthSummary } from '../../domain/review/reviewWording';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { ReviewCard } from './ReviewCard';

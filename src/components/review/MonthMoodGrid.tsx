@@ -4,8 +4,8 @@ import { Rect, Svg } from 'react-native-svg';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { DAYS_PER_WEEK } from '../../domain/calendar';
-import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/moodCalendar';
+import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/review/moodCalendar';
+import { DAYS_PER_WEEK } from '../../domain/time/calendar';
 import { getMoodChartColor } from '../../theme/colors';
 
 const MAX_WEEK_COUNT = 6;

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getDayOfMonth, getWeekStart, listWeekDates } from '../../domain/calendar';
-import { MOOD_LABELS } from '../../domain/momentWording';
-import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/moodCalendar';
+import { MOOD_LABELS } from '../../domain/moment/momentWording';
+import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/review/moodCalendar';
+import { getDayOfMonth, getWeekStart, listWeekDates } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { CalendarDate } from '../../types/time';

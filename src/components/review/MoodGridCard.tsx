@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { MOOD_LABELS } from '../../domain/momentWording';
-import { countDaysByMood, formatMoodCounts, type MoodMonth } from '../../domain/moodCalendar';
+import { MOOD_LABELS } from '../../domain/moment/momentWording';
+import { countDaysByMood, formatMoodCounts, type MoodMonth } from '../../domain/review/moodCalendar';
 import { formatCount } from '../../domain/wording';
 import { getMoodChartColor } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';

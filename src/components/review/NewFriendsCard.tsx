@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
+import type { NewFriend } from '../../domain/review/yearReview';
 import { formatCount, getShortName } from '../../domain/wording';
-import type { NewFriend } from '../../domain/yearReview';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ReviewCard } from './ReviewCard';

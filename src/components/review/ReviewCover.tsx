@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
-import { getYear } from '../../domain/calendar';
-import type { YearReview } from '../../domain/yearReview';
+import type { YearReview } from '../../domain/review/yearReview';
+import { getYear } from '../../domain/time/calendar';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { POSTER_THEMES, PRINT_BORDER_COLOR, PRINT_SHADOW } from '../../theme/posterThemes';
 import { COMPACT_FONT_SCALE, FONT_FAMILIES } from '../../theme/typography';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import type { PersonCount } from '../../domain/review/yearReview';
 import { formatCount } from '../../domain/wording';
-import type { PersonCount } from '../../domain/yearReview';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { PlaceCount } from '../../domain/review/yearReview';
 import { formatCount } from '../../domain/wording';
-import type { PlaceCount } from '../../domain/yearReview';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import type { TypeCount } from '../../domain/momentCounts';
-import { MOMENT_TYPE_LABELS } from '../../domain/momentWording';
-import { formatTypeSummary } from '../../domain/reviewWording';
+import type { TypeCount } from '../../domain/moment/momentCounts';
+import { MOMENT_TYPE_LABELS } from '../../domain/moment/momentWording';
+import { formatTypeSummary } from '../../domain/review/reviewWording';
 import { MOMENT_TYPE_ICONS } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { splitAtMatches } from '../../domain/textHighlights';
+import { splitAtMatches } from '../../domain/search/textHighlights';
 import { FONT_FAMILIES } from '../../theme/typography';
 
 interface HighlightedTextProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatNameAndNickname } from '../../domain/searchWording';
+import { formatNameAndNickname } from '../../domain/search/searchWording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import { AppText } from '../common/AppText';

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { getMomentDetails } from '../../domain/momentQueries';
-import { parseSearchTerms, type SearchCriteria } from '../../domain/search';
+import { getMomentDetails } from '../../domain/moment/momentQueries';
+import { parseSearchTerms, type SearchCriteria } from '../../domain/search/search';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { Moment, Person } from '../../types/entities';

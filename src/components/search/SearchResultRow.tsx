@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { getDayOfMonth, getYear } from '../../domain/calendar';
-import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
-import { formatSearchResult } from '../../domain/searchWording';
-import { getCalendarDate } from '../../domain/timestamps';
+import { MOMENT_TYPE_TITLES } from '../../domain/moment/momentWording';
+import { formatSearchResult } from '../../domain/search/searchWording';
+import { getDayOfMonth, getYear } from '../../domain/time/calendar';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import type { MomentDetails } from '../../types/journal';
 import { DatedRow } from '../moment/DatedRow';
 import { HighlightedText } from './HighlightedText';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { MOMENT_TYPE_TITLES } from '../../domain/momentWording';
-import type { MomentPhoto, PhotoReference } from '../../domain/photoSelection';
-import { getCalendarDate } from '../../domain/timestamps';
+import { MOMENT_TYPE_TITLES } from '../../domain/moment/momentWording';
+import type { MomentPhoto, PhotoReference } from '../../domain/reel/photoSelection';
+import { getCalendarDate } from '../../domain/time/timestamps';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
-import { getYear } from '../../domain/calendar';
-import { formatMomentSummary, formatMomentTitle } from '../../domain/momentWording';
-import { formatElapsedTime } from '../../domain/onThisDay';
+import { formatMomentSummary, formatMomentTitle } from '../../domain/moment/momentWording';
+import { formatElapsedTime } from '../../domain/moment/onThisDay';
+import { getYear } from '../../domain/time/calendar';
 import { joinDetails } from '../../domain/wording';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { REEL_COLORS } from '../../theme/posterThemes';

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
-import { getDayOfMonth } from '../../domain/calendar';
-import { formatDaySummary, formatMomentTitle } from '../../domain/momentWording';
-import type { TimelineDay } from '../../domain/timeline';
+import { formatDaySummary, formatMomentTitle } from '../../domain/moment/momentWording';
+import type { TimelineDay } from '../../domain/moment/timeline';
+import { getDayOfMonth } from '../../domain/time/calendar';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

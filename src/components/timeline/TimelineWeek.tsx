@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
-import { addCalendarDays, DAYS_PER_WEEK, getYear } from '../../domain/calendar';
-import type { TimelineDay } from '../../domain/timeline';
+import type { TimelineDay } from '../../domain/moment/timeline';
+import { addCalendarDays, DAYS_PER_WEEK, getYear } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { CalendarDate } from '../../types/time';

@@ -5,8 +5,8 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { addCalendarDays, DAYS_PER_WEEK, getDayOfMonth } from '../../domain/calendar';
-import type { TimelineDay } from '../../domain/timeline';
+import type { TimelineDay } from '../../domain/moment/timeline';
+import { addCalendarDays, DAYS_PER_WEEK, getDayOfMonth } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';

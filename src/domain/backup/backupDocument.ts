@@ -15,7 +15,7 @@ import { timestampSchema } from '../../types/fieldSchemas';
 import { SCHEMA_VERSION, type Journal } from '../../types/journal';
 import type { Timestamp } from '../../types/time';
 import { buildMonthShards } from '../journal';
-import { listMoments, listPhotos } from '../momentQueries';
+import { listMoments, listPhotos } from '../moment/momentQueries';
 
 export const DOCUMENT_FILE_NAME = 'data.json';
 

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 
 import type { Journal } from '../../types/journal';
 import type { Timestamp } from '../../types/time';
-import { listMonthShards } from '../momentQueries';
+import { listMonthShards } from '../moment/momentQueries';
 
 const REMINDER_DELAY_DAYS = 30;
 

@@ -1,11 +1,11 @@
 import type { Person, Photo } from '../../types/entities';
 import type { Journal, MomentDetails } from '../../types/journal';
 import type { Birthday, MonthKey, Timestamp } from '../../types/time';
-import { getDateInYear, getYear } from '../calendar';
-import type { DateFormatter } from '../dateFormatter';
-import { getMomentDetails } from '../momentQueries';
-import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../momentWording';
-import { getCalendarDate, getClockTime } from '../timestamps';
+import { getMomentDetails } from '../moment/momentQueries';
+import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../moment/momentWording';
+import { getDateInYear, getYear } from '../time/calendar';
+import type { DateFormatter } from '../time/dateFormatter';
+import { getCalendarDate, getClockTime } from '../time/timestamps';
 import { joinDetails } from '../wording';
 import { escapeHtml, renderPage, renderParagraph } from './htmlLayout';
 

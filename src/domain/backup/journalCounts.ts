@@ -1,5 +1,5 @@
 import type { Journal } from '../../types/journal';
-import { listMoments, listPhotos } from '../momentQueries';
+import { listMoments, listPhotos } from '../moment/momentQueries';
 import type { BackupDocument, CollectionName } from './backupDocument';
 
 export interface JournalCounts {

@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns';
 
 import { listMediaPaths } from '../../domain/backup/backupDocument';
-import { toCalendarDate } from '../../domain/calendar';
 import { EMPTY_JOURNAL } from '../../domain/journal';
 import { getThumbnailMediaPath, resolveMediaPath } from '../../domain/mediaPaths';
-import { listPhotos } from '../../domain/momentQueries';
+import { listPhotos } from '../../domain/moment/momentQueries';
+import { toCalendarDate } from '../../domain/time/calendar';
 import type { FileInfo, FilePath, FileStore } from '../../types/adapters/fileStore';
 import type { Photo } from '../../types/entities';
 import type { Journal } from '../../types/journal';

@@ -2,7 +2,7 @@ import { backupDocumentSchema, toBackupDocument, toJournal } from '../../domain/
 import { EMPTY_JOURNAL } from '../../domain/journal';
 import { memoizeByReference } from '../../domain/memoize';
 import { createTaskQueue, type EnqueueTask } from '../../domain/taskQueue';
-import { toTimestamp } from '../../domain/timestamps';
+import { toTimestamp } from '../../domain/time/timestamps';
 import type { JournalStore } from '../../stores/journalStore';
 import { CURRENT_REVISION_KEY } from '../../stores/storageFormat';
 import type { FilePath, FileStore } from '../../types/adapters/fileStore';

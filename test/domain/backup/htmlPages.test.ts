@@ -1,5 +1,5 @@
 import { buildHtmlPages } from '../../../src/domain/backup/htmlPages';
-import { createDateFormatter } from '../../../src/domain/dateFormatter';
+import { createDateFormatter } from '../../../src/domain/time/dateFormatter';
 import { FULL_JOURNAL } from '../../support/backup';
 import { buildFilm, buildJournal, buildMoment, buildPerson, type JournalContent } from '../../support/builders';
 

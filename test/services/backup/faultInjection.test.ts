@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { convertMomentToDraft } from '../../../src/domain/momentDraft';
-import { findMoment, listMomentPhotos } from '../../../src/domain/momentQueries';
+import { convertMomentToDraft } from '../../../src/domain/moment/momentDraft';
+import { findMoment, listMomentPhotos } from '../../../src/domain/moment/momentQueries';
 import { cleanUpFiles } from '../../../src/services/backup/cleanUp';
 import { eraseEverything } from '../../../src/services/backup/eraseEverything';
 import { importBackup } from '../../../src/services/backup/importBackup';

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 
 import { EMPTY_JOURNAL, updateSettings } from '../../../src/domain/journal';
-import { createDraft } from '../../../src/domain/momentDraft';
+import { createDraft } from '../../../src/domain/moment/momentDraft';
 import { cleanUpFiles, requestCleanUp } from '../../../src/services/backup/cleanUp';
 import { eraseEverything } from '../../../src/services/backup/eraseEverything';
 import { measureStorage } from '../../../src/services/backup/measureStorage';

@@ -1,0 +1,35 @@
+import type { Moment } from '../../types/entities';
+import type { MonthShard, MonthShards } from '../../types/journal';
+import { memoizeByReference } from '../memoize';
+import { listMonthShards } from './momentQueries';
+
+type MomentsByPersonId = ReadonlyMap<string, Moment>;
+
+const EMPTY_INDEX: MomentsByPersonId = new Map();
+
+/** Returns `index` plus the people whose first moment is in `month`. */
+function extendIndex(index: MomentsByPersonId, month: MonthShard): MomentsByPersonId {
+  const additions = new Map<string, Moment>();
+  // Moments are newest first, so the last one written for a person is their earliest.
+  for (const moment of month.moments) {
+    for (const personId of moment.personIds) {
+      if (!index.has(personId)) {
+        additions.set(personId, moment);
+      }
+    }
+  }
+  return additions.size === 0 ? index : new Map([...index, ...additions]);
+}
+
+/** `extendIndex`, memoised by both arguments. */
+const getIndexExtender = memoizeByReference((index: MomentsByPersonId) =>
+  memoizeByReference((month: MonthShard) => extendIndex(index, month)),
+);
+
+/**
+ * Returns each person's earliest moment. The Timeline needs it after every save, so it is built from the
+ * oldest month forward, and only the changed month and the later ones are read again.
+ */
+export function indexFirstMoments(months: MonthShards): MomentsByPersonId {
+  return listMonthShards(months).reduceRight((index, month) => getIndexExtender(index)(month), EMPTY_INDEX);
+}

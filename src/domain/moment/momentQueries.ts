@@ -1,0 +1,73 @@
+import type { Moment, Photo } from '../../types/entities';
+import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../types/journal';
+import type { CalendarDate } from '../../types/time';
+import { memoizeByReference } from '../memoize';
+import { findById, findByIds } from '../records';
+import { getCalendarDate, getMonthKey } from '../time/timestamps';
+import { groupMoments } from './momentCounts';
+
+/** Orders by the day and clock time as entered, so the moments of one day are adjacent in any time zone. */
+export function compareNewestFirst(first: Moment, second: Moment): number {
+  if (first.startAt === second.startAt) {
+    return 0;
+  }
+  return first.startAt > second.startAt ? -1 : 1;
+}
+
+/** Returns the month shards, newest first. */
+export const listMonthShards = memoizeByReference((months: MonthShards): readonly MonthShard[] =>
+  Object.entries(months)
+    .sort(([firstKey], [secondKey]) => (firstKey > secondKey ? -1 : 1))
+    .map(([, month]) => month),
+);
+
+/** Returns every moment, newest first. */
+export const listMoments = memoizeByReference((months: MonthShards): readonly Moment[] =>
+  listMonthShards(months).flatMap((month) => month.moments),
+);
+
+export function listPhotos(months: MonthShards): Photo[] {
+  return listMonthShards(months).flatMap((month) => month.photos);
+}
+
+export function findMoment(months: MonthShards, momentId: string): Moment | undefined {
+  return listMoments(months).find((moment) => moment.id === momentId);
+}
+
+/** Returns the moments that start on `date`, earliest first. */
+export function listMomentsOnDate(months: MonthShards, date: CalendarDate): Moment[] {
+  const monthMoments = months[getMonthKey(date)]?.moments ?? [];
+  return monthMoments.filter((moment) => moment.startAt.startsWith(date)).reverse();
+}
+
+/** Returns the moments that start from `firstDate` to `lastDate` inclusive, newest first. */
+export function listMomentsInRange(months: MonthShards, firstDate: CalendarDate, lastDate: CalendarDate): Moment[] {
+  return Object.entries(months)
+    .filter(([monthKey]) => monthKey >= getMonthKey(firstDate) && monthKey <= getMonthKey(lastDate))
+    .flatMap(([, month]) => month.moments)
+    .filter((moment) => moment.startAt >= firstDate && getCalendarDate(moment.startAt) <= lastDate)
+    .sort(compareNewestFirst);
+}
+
+const groupMomentsByPerson = memoizeByReference((months: MonthShards) =>
+  groupMoments(listMoments(months), (moment) => moment.personIds),
+);
+
+/** Returns the moments that include `personId`, newest first, future ones included. */
+export function listMomentsWithPerson(months: MonthShards, personId: string): readonly Moment[] {
+  return groupMomentsByPerson(months).get(personId) ?? [];
+}
+
+/** Returns the photos of `moment` in the order of its `photoIds`. */
+export function listMomentPhotos(months: MonthShards, moment: Moment): Photo[] {
+  return findByIds(months[getMonthKey(moment.startAt)]?.photos ?? [], moment.photoIds);
+}
+
+export function getMomentDetails(journal: Journal, moment: Moment): MomentDetails {
+  return {
+    moment,
+    people: findByIds(journal.people, moment.personIds),
+    photos: listMomentPhotos(journal.months, moment),
+    film: findById(journal.films, moment.filmId),
+  };
+}

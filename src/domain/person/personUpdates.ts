@@ -1,0 +1,67 @@
+import { personSchema, type Person } from '../../types/entities';
+import type { Journal, MonthShards } from '../../types/journal';
+import { removeRecord, updateRecords } from '../records';
+
+/** Throws when the result is invalid. Changes nothing when `personId` is unknown. */
+export function updatePerson(journal: Journal, personId: string, changes: Partial<Person>): Journal {
+  const people = updateRecords(
+    journal.people,
+    (person) => person.id === personId,
+    (person) => personSchema.parse({ ...person, ...changes }),
+  );
+  return { ...journal, people };
+}
+
+/** Removes the person and the reminders about them. Their moments, plans and reels stay, without them. */
+export function removePerson(journal: Journal, personId: string): Journal {
+  const reminders = journal.reminders.filter((reminder) => reminder.personId !== personId);
+  return replacePerson({ ...journal, reminders }, personId, undefined);
+}
+
+/** Removes the person `personId`. Each reference to them becomes `replacementId`, or is dropped without one. */
+export function replacePerson(journal: Journal, personId: string, replacementId: string | undefined): Journal {
+  return {
+    ...journal,
+    people: removeRecord(journal.people, personId),
+    months: replaceInMonths(journal.months, personId, replacementId),
+    plans: replaceInPersonIds(journal.plans, personId, replacementId),
+    reminders: updateRecords(
+      journal.reminders,
+      (reminder) => reminder.personId === personId,
+      (reminder) => ({ ...reminder, personId: replacementId }),
+    ),
+    reels: updateRecords(
+      journal.reels,
+      (reel) => reel.scope === 'person' && reel.scopeRef === personId,
+      (reel) => ({ ...reel, scopeRef: replacementId }),
+    ),
+  };
+}
+
+/** A month without the person keeps its identity, so it is not written again. */
+function replaceInMonths(months: MonthShards, personId: string, replacementId: string | undefined): MonthShards {
+  return Object.fromEntries(
+    Object.entries(months).map(([monthKey, month]) => {
+      const moments = replaceInPersonIds(month.moments, personId, replacementId);
+      return [monthKey, moments === month.moments ? month : { ...month, moments }];
+    }),
+  );
+}
+
+function replaceInPersonIds<Entity extends { personIds: string[] }>(
+  records: readonly Entity[],
+  personId: string,
+  replacementId: string | undefined,
+): readonly Entity[] {
+  return updateRecords(
+    records,
+    (record) => record.personIds.includes(personId),
+    (record) => ({
+      ...record,
+      personIds:
+        replacementId === undefined || record.personIds.includes(replacementId)
+          ? record.personIds.filter((id) => id !== personId)
+          : record.personIds.map((id) => (id === personId ? replacementId : id)),
+    }),
+  );
+}

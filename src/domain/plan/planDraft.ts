@@ -1,0 +1,95 @@
+import { addHours, startOfHour } from 'date-fns';
+
+import { planSchema, reminderSchema, type AlertOffsetMin, type Plan, type Reminder } from '../../types/entities';
+import type { Journal } from '../../types/journal';
+import type { CalendarDate, ClockTime, Timestamp } from '../../types/time';
+import { getFieldErrors } from '../fieldErrors';
+import { findById } from '../records';
+import { addCalendarDays, toCalendarDate } from '../time/calendar';
+import { getCalendarDate, getClockTime, toLocalInstant, toTimestamp } from '../time/timestamps';
+
+export type PlanKind = 'plan' | 'reminder';
+
+/** The values of the form that serves both plans and reminders. */
+export interface PlanDraft {
+  kind: PlanKind;
+  /** Assigned when the form opens, so saving a draft twice stores one record. */
+  id: string;
+  title: string;
+  date: CalendarDate;
+  time: ClockTime;
+  /** The `startAt` of the plan being edited. */
+  savedStartAt?: Timestamp;
+  /** A reminder takes only the last. */
+  personIds: string[];
+  alertOffsetMin: AlertOffsetMin;
+  repeatYearly: boolean;
+  /** Applies only to a reminder. */
+  enabled: boolean;
+}
+
+interface DraftOptions {
+  kind: PlanKind;
+  personId?: string;
+  date?: CalendarDate;
+}
+
+const DEFAULT_TIMES: Record<PlanKind, ClockTime> = { plan: '19:00', reminder: '09:00' };
+
+/** A draft for today starts no earlier than the next full hour, so that its alert time is in the future. */
+export function createPlanDraft(id: string, options: DraftOptions, now: Date): PlanDraft {
+  const nextHour = toTimestamp(startOfHour(addHours(now, 1)));
+  const { kind, personId } = options;
+  const date = options.date ?? (kind === 'plan' ? getCalendarDate(nextHour) : addCalendarDays(toCalendarDate(now), 1));
+  const startsNextHour = date === getCalendarDate(nextHour) && DEFAULT_TIMES[kind] <= getClockTime(nextHour);
+  return {
+    kind,
+    id,
+    title: '',
+    date,
+    time: startsNextHour ? getClockTime(nextHour) : DEFAULT_TIMES[kind],
+    personIds: personId ? [personId] : [],
+    alertOffsetMin: kind === 'plan' && !startsNextHour ? 60 : 0,
+    repeatYearly: false,
+    enabled: true,
+  };
+}
+
+/** Returns the draft of the stored plan or reminder `id`. */
+export function findPlanDraft(journal: Journal, kind: PlanKind, id: string | undefined): PlanDraft | undefined {
+  if (kind === 'reminder') {
+    const reminder = findById(journal.reminders, id);
+    return reminder && { ...reminder, kind, personIds: reminder.personId ? [reminder.personId] : [] };
+  }
+  const plan = findById(journal.plans, id);
+  if (!plan) {
+    return undefined;
+  }
+  const { startAt } = plan;
+  return {
+    ...plan,
+    kind,
+    date: getCalendarDate(startAt),
+    time: getClockTime(startAt),
+    savedStartAt: startAt,
+    enabled: true,
+  };
+}
+
+/** An unchanged date and time keep their UTC offset. Changed ones are in the device's time zone. */
+export function toPlan(draft: PlanDraft): Plan {
+  const { id, title, date, time, savedStartAt, personIds, alertOffsetMin, repeatYearly } = draft;
+  const startAt = savedStartAt?.startsWith(`${date}T${time}`) ? savedStartAt : toTimestamp(toLocalInstant(date, time));
+  return { id, title, startAt, personIds, alertOffsetMin, repeatYearly, state: 'scheduled' };
+}
+
+export function toReminder(draft: PlanDraft): Reminder {
+  const { id, title, date, time, personIds, alertOffsetMin, repeatYearly, enabled } = draft;
+  return { id, personId: personIds.at(-1), title, date, time, alertOffsetMin, repeatYearly, enabled };
+}
+
+export function validatePlanDraft(draft: PlanDraft): Record<string, string> {
+  return draft.kind === 'plan'
+    ? getFieldErrors(planSchema, toPlan(draft))
+    : getFieldErrors(reminderSchema, toReminder(draft));
+}
