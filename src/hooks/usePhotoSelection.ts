@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { toggleId } from '../domain/records';
-import { listPhotoReferences, resolvePhotoReference } from '../domain/reel/photoSelection';
+import { listPhotoReferences, listSelectedPhotos, resolvePhotoReference } from '../domain/reel/photoSelection';
 import type { Moment } from '../types/entities';
 import { useJournal } from './useJournal';
 
@@ -46,9 +46,7 @@ export function usePhotoSelection({
   return {
     references,
     resolveReference: (reference) => resolvePhotoReference(months, reference),
-    selectedPhotos: references
-      .filter(({ photoId }) => selectedIds.includes(photoId))
-      .flatMap((reference) => resolvePhotoReference(months, reference) ?? []),
+    selectedPhotos: listSelectedPhotos(months, references, selectedIds),
     isEdited: editedIdsByScope[scopeKey] !== undefined,
     togglePhoto,
     clearSelection: () => setEditedIds([]),

@@ -18,7 +18,12 @@ function extendIndex(index: MomentsByPersonId, month: MonthShard): MomentsByPers
       }
     }
   }
-  return additions.size === 0 ? index : new Map([...index, ...additions]);
+  if (additions.size === 0) {
+    return index;
+  }
+  const extendedIndex = new Map(index);
+  additions.forEach((moment, personId) => extendedIndex.set(personId, moment));
+  return extendedIndex;
 }
 
 /** `extendIndex`, memoised by both arguments. */

@@ -1,7 +1,7 @@
 import type { Moment, Photo } from '../../types/entities';
 import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
-import { memoizeByReference } from '../memoize';
+import { memoizeByReference, memoizeByReferenceAndKey } from '../memoize';
 import { findById, findByIds } from '../records';
 import { getCalendarDate, getMonthKey } from '../time/timestamps';
 import { groupMoments } from './momentCounts';
@@ -21,17 +21,23 @@ export const listMonthShards = memoizeByReference((months: MonthShards): readonl
     .map(([, month]) => month),
 );
 
+/** Concatenates one list for each month, newest first. `flatMap` would copy the items one at a time. */
+function concatMonths<Item>(months: MonthShards, listItems: (month: MonthShard) => readonly Item[]): Item[] {
+  return ([] as Item[]).concat(...listMonthShards(months).map(listItems));
+}
+
 /** Returns every moment, newest first. */
 export const listMoments = memoizeByReference((months: MonthShards): readonly Moment[] =>
-  listMonthShards(months).flatMap((month) => month.moments),
+  concatMonths(months, (month) => month.moments),
 );
 
 export function listPhotos(months: MonthShards): Photo[] {
-  return listMonthShards(months).flatMap((month) => month.photos);
+  return concatMonths(months, (month) => month.photos);
 }
 
 export function findMoment(months: MonthShards, momentId: string): Moment | undefined {
-  return listMoments(months).find((moment) => moment.id === momentId);
+  const month = listMonthShards(months).find(({ moments }) => findById(moments, momentId));
+  return month && findById(month.moments, momentId);
 }
 
 /** Returns the moments that start on `date`, earliest first. */
@@ -49,14 +55,15 @@ export function listMomentsInRange(months: MonthShards, firstDate: CalendarDate,
     .sort(compareNewestFirst);
 }
 
-const groupMomentsByPerson = memoizeByReference((months: MonthShards) =>
-  groupMoments(listMoments(months), (moment) => moment.personIds),
+const groupMonthByPerson = memoizeByReference((month: MonthShard) =>
+  groupMoments(month.moments, (moment) => moment.personIds),
 );
 
 /** Returns the moments that include `personId`, newest first, future ones included. */
-export function listMomentsWithPerson(months: MonthShards, personId: string): readonly Moment[] {
-  return groupMomentsByPerson(months).get(personId) ?? [];
-}
+export const listMomentsWithPerson = memoizeByReferenceAndKey(
+  (months: MonthShards, personId: string): readonly Moment[] =>
+    concatMonths(months, (month) => groupMonthByPerson(month).get(personId) ?? []),
+);
 
 /** Returns the photos of `moment` in the order of its `photoIds`. */
 export function listMomentPhotos(months: MonthShards, moment: Moment): Photo[] {

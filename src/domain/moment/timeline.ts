@@ -1,6 +1,6 @@
 import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../types/journal';
 import type { CalendarDate, WeekdayIndex } from '../../types/time';
-import { memoizeByReference } from '../memoize';
+import { memoizeByReferenceAndKey } from '../memoize';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekStart, listWeekDates } from '../time/calendar';
 import { getCalendarDate } from '../time/timestamps';
 import { getMomentDetails, listMomentsOnDate, listMonthShards } from './momentQueries';
@@ -38,14 +38,7 @@ export function countWeeksBetween(earlierWeekStart: CalendarDate, laterWeekStart
   return countDaysBetween(earlierWeekStart, laterWeekStart) / DAYS_PER_WEEK - 1;
 }
 
-const getWeekStartCache = memoizeByReference((_month: MonthShard) => new Map<WeekdayIndex, CalendarDate[]>());
-
-function listWeekStartsInMonth(month: MonthShard, weekStartsOn: WeekdayIndex): CalendarDate[] {
-  const cache = getWeekStartCache(month);
-  const cachedWeekStarts = cache.get(weekStartsOn);
-  if (cachedWeekStarts) {
-    return cachedWeekStarts;
-  }
+const listWeekStartsInMonth = memoizeByReferenceAndKey((month: MonthShard, weekStartsOn: WeekdayIndex) => {
   // The moments are newest first, so a week start is computed only for the first moment before the previous one.
   const weekStarts: CalendarDate[] = [];
   let weekStart: CalendarDate | undefined;
@@ -55,6 +48,5 @@ function listWeekStartsInMonth(month: MonthShard, weekStartsOn: WeekdayIndex): C
       weekStarts.push(weekStart);
     }
   }
-  cache.set(weekStartsOn, weekStarts);
   return weekStarts;
-}
+});

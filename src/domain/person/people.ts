@@ -1,6 +1,6 @@
 import { personSchema, type Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';
-import { memoizeByReference } from '../memoize';
+import { memoizeByReference, memoizeByReferenceAndKey } from '../memoize';
 import { listMoments } from '../moment/momentQueries';
 import { findById } from '../records';
 import { foldText } from '../textMatching';
@@ -24,10 +24,13 @@ export function allowsPrompts(person: Person): boolean {
   return person.alertsEnabled && !isArchived(person);
 }
 
-export function sortPeopleByName(people: readonly Person[], languageTag: string): Person[] {
-  const { compare } = new Intl.Collator(languageTag);
-  return [...people].sort((first, second) => compare(first.name, second.name));
-}
+/** Memoised because Hermes makes a call into the platform for each comparison. */
+export const sortPeopleByName = memoizeByReferenceAndKey(
+  (people: readonly Person[], languageTag: string): readonly Person[] => {
+    const { compare } = new Intl.Collator(languageTag);
+    return [...people].sort((first, second) => compare(first.name, second.name));
+  },
+);
 
 /** Keeps the people whose name or nickname contains every word of `query`, ignoring case and accents. */
 export function filterPeople(people: readonly Person[], query: string): Person[] {

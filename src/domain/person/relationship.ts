@@ -1,5 +1,6 @@
 import type { Moment } from '../../types/entities';
 import type { CalendarDate } from '../../types/time';
+import { filterStartedMoments } from '../reel/photoSelection';
 import { getDateInYear, getNextYearlyDate, getYear, toCalendarDate } from '../time/calendar';
 import { getCalendarDate, hasStarted } from '../time/timestamps';
 
@@ -20,7 +21,7 @@ export function findLastMeetup(moments: readonly Moment[], now: Date): Moment | 
 
 /** Counts the moments with `startAt <= now`. */
 export function countMeetups(moments: readonly Moment[], now: Date): number {
-  return moments.filter((moment) => hasStarted(moment, now)).length;
+  return filterStartedMoments(moments, now).length;
 }
 
 /** Returns `undefined` until the earliest moment has started. */

@@ -47,6 +47,18 @@ export function resolvePhotoReference(
   return photo && { moment, photo };
 }
 
+/** Resolves the `references` whose photo is in `selectedIds`, in the order of `references`. */
+export function listSelectedPhotos(
+  months: MonthShards,
+  references: readonly PhotoReference[],
+  selectedIds: readonly string[],
+): MomentPhoto[] {
+  const selectedIdSet = new Set(selectedIds);
+  return references
+    .filter(({ photoId }) => selectedIdSet.has(photoId))
+    .flatMap((reference) => resolvePhotoReference(months, reference) ?? []);
+}
+
 /** Drops the moments that include an archived person other than `subjectPersonId`. */
 export function excludeArchivedMoments(
   moments: readonly Moment[],

@@ -1,5 +1,6 @@
 import type { LocaleSettings } from '../../types/adapters/system';
 import type { CalendarDate, ClockTime } from '../../types/time';
+import { memoizeByReferenceAndKey } from '../memoize';
 import { getYear } from './calendar';
 import { getMonthKey } from './timestamps';
 
@@ -40,18 +41,29 @@ export interface DateFormatter {
   formatTime(time: ClockTime): string;
 }
 
+/**
+ * Parses in the fixed zone of `intlFormat`, so the output does not depend on the device's zone.
+ * Memoised because Hermes formats through a call into the platform, and the same days and times recur.
+ */
+const formatInUtc = memoizeByReferenceAndKey((intlFormat: Intl.DateTimeFormat, dateAndTime: string) =>
+  intlFormat.format(new Date(`${dateAndTime}:00Z`)),
+);
+
 export function createDateFormatter(locale: LocaleSettings, currentYear: number): DateFormatter {
   // Constructing an Intl.DateTimeFormat is slow on Hermes, so each one is built once, on first use.
   const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
-  /** Parses and formats in the same fixed zone, so the output does not depend on the device's zone. */
-  function formatWallClock(dateAndTime: string, options: Intl.DateTimeFormatOptions): string {
+  function getIntlFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     const cacheKey = JSON.stringify(options);
     const intlFormat =
       intlFormats.get(cacheKey) ??
       new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
     intlFormats.set(cacheKey, intlFormat);
-    return intlFormat.format(new Date(`${dateAndTime}:00Z`));
+    return intlFormat;
+  }
+
+  function formatWallClock(dateAndTime: string, options: Intl.DateTimeFormatOptions): string {
+    return formatInUtc(getIntlFormat(options), dateAndTime);
   }
 
   function formatDateWithoutYear(date: CalendarDate, style: DateStyle): string {
