@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { listMoments } from '../domain/moment/momentQueries';
-import { buildSearchIndex, INDEX_BATCH_SIZE, type SearchIndex } from '../domain/search/search';
+import { buildSearchIndex, hasSameNames, INDEX_BATCH_SIZE, type SearchIndex } from '../domain/search/search';
 import type { Journal } from '../types/journal';
 
 /**
@@ -9,11 +9,14 @@ import type { Journal } from '../types/journal';
  * per timer, newest first. A query in the meantime gets its newest results first and the older ones after them.
  */
 export function useSearchIndex(journal: Journal): { index: SearchIndex; isIndexing: boolean } {
-  const { months, people, films } = journal;
-  const [progress, setProgress] = useState({ people, films, indexedCount: 0 });
-  // Every entry can contain a name or a film title, so a change to either collection restarts from the first batch.
+  const { months, films } = journal;
+  const [progress, setProgress] = useState({ people: journal.people, films, indexedCount: 0 });
+  // A profile that is opened from the results saves its notes at every pause in typing, which changes no entry.
+  const isIndexCurrent = progress.people === journal.people || hasSameNames(progress.people, journal.people);
+  const people = isIndexCurrent ? progress.people : journal.people;
+  // Every entry can contain a name or a film title, so a change to either restarts from the first batch.
   const cachedCount = progress.people === people && progress.films === films ? progress.indexedCount : 0;
-  const index = buildSearchIndex(journal, cachedCount + INDEX_BATCH_SIZE);
+  const index = buildSearchIndex({ months, people, films }, cachedCount + INDEX_BATCH_SIZE);
   const indexedCount = index.length;
   const isIndexing = indexedCount < listMoments(months).length;
 

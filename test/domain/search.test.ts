@@ -2,6 +2,7 @@ import { getMomentDetails } from '../../src/domain/moment/momentQueries';
 import {
   buildSearchIndex,
   EMPTY_FILTERS,
+  hasSameNames,
   parseSearchTerms,
   searchMoments,
   searchPeople,
@@ -131,6 +132,21 @@ describe('searchPeople', () => {
 
   it('lists nobody for a blank query', () => {
     expect(searchPeople(people, '  ')).toEqual([]);
+  });
+});
+
+describe('hasSameNames', () => {
+  it.each([
+    [{ notes: 'Likes tulips' }, true],
+    [{ name: 'Zoë Weber' }, false],
+    [{ nickname: 'Zo' }, false],
+    [{ id: 'other-zoe' }, false],
+  ])('after the change %j is %s', (changes, expected) => {
+    expect(hasSameNames(people, [{ ...people[0], ...changes }, ...people.slice(1)])).toBe(expected);
+  });
+
+  it('is false after a person is deleted', () => {
+    expect(hasSameNames(people, people.slice(1))).toBe(false);
   });
 });
 

@@ -72,7 +72,10 @@ const getMonthIndexer = memoizeByReference((people: Journal['people']) =>
 );
 
 /** Indexes whole months, newest first, until `minMomentCount` is reached. */
-export function buildSearchIndex({ months, people, films }: Journal, minMomentCount: number): SearchIndex {
+export function buildSearchIndex(
+  { months, people, films }: NamedRecords & Pick<Journal, 'months'>,
+  minMomentCount: number,
+): SearchIndex {
   const indexMonth = getMonthIndexer(people)(films);
   const entries: IndexEntry[] = [];
   for (const month of listMonthShards(months)) {
@@ -82,6 +85,17 @@ export function buildSearchIndex({ months, people, films }: Journal, minMomentCo
     entries.push(...indexMonth(month));
   }
   return entries;
+}
+
+/** Whether an index that was built with `indexedPeople` is also correct for `people`. */
+export function hasSameNames(indexedPeople: readonly Person[], people: readonly Person[]): boolean {
+  return (
+    indexedPeople.length === people.length &&
+    people.every((person) => {
+      const indexedPerson = findById(indexedPeople, person.id);
+      return indexedPerson !== undefined && getSearchText(indexedPerson) === getSearchText(person);
+    })
+  );
 }
 
 /** Returns the moments that pass `filters` and have every word of `query` in one field or another, newest first. */
