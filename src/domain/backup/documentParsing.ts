@@ -1,10 +1,13 @@
 import * as z from 'zod';
 
+import { momentSchema, photoSchema } from '../../types/entities';
 import { SCHEMA_VERSION } from '../../types/journal';
+import { mapInBatches, type Checkpoint } from '../batches';
 import { backupDocumentSchema, DOCUMENT_FILE_NAME, listMediaPaths, type BackupDocument } from './backupDocument';
 import { BackupError, describeLocation, type BackupProblem } from './backupError';
 import { assertReferentialIntegrity } from './references';
 
+const DECODE_CHUNK_BYTE_COUNT = 64 * 1024;
 const MEDIA_PATH_FIELDS: readonly unknown[] = ['localUri', 'photoUri', 'posterLocalUri', 'fileUri'];
 const REMOTE_URL_PATTERN = /^(https?:|ftp:)?\/\//i;
 /** Matches an absolute path, a drive letter or URL scheme, and a parent directory segment. */
@@ -12,34 +15,80 @@ const PATH_TRAVERSAL_PATTERN = /^[/\\]|:|(^|[/\\])\.\.([/\\]|$)/;
 
 const newerDocumentSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
 
+/** The collections that take seconds to validate in a large journal, and are therefore validated in batches. */
+const largeCollectionsSchema = z.looseObject({ moments: z.array(z.unknown()), photos: z.array(z.unknown()) });
+
 /** Drops unknown fields and reads `null` as an absent field. Throws a `BackupError` for the first problem. */
-export function parseBackupDocument(bytes: Uint8Array): BackupDocument {
-  return validateBackupDocument(parseJson(bytes));
+export async function parseBackupDocument(bytes: Uint8Array, checkpoint: Checkpoint): Promise<BackupDocument> {
+  const text = await decodeText(bytes, checkpoint);
+  const value = convertSyntaxError(() => replaceNulls(JSON.parse(text)));
+  await checkpoint();
+  return validateBackupDocument(value, checkpoint);
 }
 
-export function validateBackupDocument(value: unknown): BackupDocument {
+export async function validateBackupDocument(value: unknown, checkpoint: Checkpoint): Promise<BackupDocument> {
   if (newerDocumentSchema.safeParse(value).success) {
     throw new BackupError('newerVersion');
   }
-  const { data: backup, error } = backupDocumentSchema.safeParse(value, { reportInput: true });
-  if (error) {
-    throw convertSchemaError(error);
-  }
-  assertReferentialIntegrity(backup);
+  const { moments, photos, ...otherFields } = parseValue(largeCollectionsSchema, value, []);
+  const backup = {
+    ...parseValue(backupDocumentSchema, { ...otherFields, moments: [], photos: [] }, []),
+    moments: await mapInBatches(moments, checkpoint, (moment, index) =>
+      parseValue(momentSchema, moment, ['moments', index]),
+    ),
+    photos: await mapInBatches(photos, checkpoint, (photo, index) => parseValue(photoSchema, photo, ['photos', index])),
+  };
+  await assertReferentialIntegrity(backup, checkpoint);
   assertNoReservedPath(backup);
   return backup;
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+/** `path` is the location of `value` in the document. */
+function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, path: readonly PropertyKey[]): Output {
+  const result = schema.safeParse(value, { reportInput: true });
+  if (!result.success) {
+    throw convertSchemaError(result.error, path);
+  }
+  return result.data;
+}
+
+/** Decodes in chunks, because Expo implements `TextDecoder` in JavaScript. */
+async function decodeText(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const chunks: string[] = [];
+  for (let startOffset = 0; startOffset < bytes.length; startOffset += DECODE_CHUNK_BYTE_COUNT) {
+    const endOffset = startOffset + DECODE_CHUNK_BYTE_COUNT;
+    const options = { stream: endOffset < bytes.length };
+    chunks.push(convertSyntaxError(() => decoder.decode(bytes.subarray(startOffset, endOffset), options)));
+    await checkpoint();
+  }
+  return chunks.join('');
+}
+
+/** Returns the result of `readValue`, and rethrows its error as the `invalidJson` problem. */
+function convertSyntaxError<Value>(readValue: () => Value): Value {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes), (_key, value) => value ?? undefined);
+    return readValue();
   } catch {
     throw new BackupError('invalidJson');
   }
 }
 
-function convertSchemaError({ issues: [issue] }: z.ZodError): BackupError {
-  const location = describeLocation(issue?.path ?? []);
+/** Replaces every `null` with `undefined`, in place. A `JSON.parse` reviver takes several times as long. */
+function replaceNulls(value: unknown): unknown {
+  if (typeof value === 'object' && value !== null) {
+    const fields = value as Record<string, unknown>;
+    for (const key in fields) {
+      if (typeof fields[key] === 'object') {
+        fields[key] = replaceNulls(fields[key]);
+      }
+    }
+  }
+  return value ?? undefined;
+}
+
+function convertSchemaError({ issues: [issue] }: z.ZodError, parentPath: readonly PropertyKey[]): BackupError {
+  const location = describeLocation([...parentPath, ...(issue?.path ?? [])]);
   if (issue?.code === 'too_big') {
     const limit = issue.maximum.toLocaleString('en') + (issue.origin === 'string' ? ' characters' : '');
     return new BackupError('valueTooLarge', `The limit is ${limit}. ${location}`);

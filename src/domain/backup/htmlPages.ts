@@ -1,6 +1,7 @@
 import type { Person, Photo } from '../../types/entities';
 import type { Journal, MomentDetails } from '../../types/journal';
 import type { Birthday, MonthKey, Timestamp } from '../../types/time';
+import type { Checkpoint } from '../batches';
 import { getMomentDetails } from '../moment/momentQueries';
 import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../moment/momentWording';
 import { getDateInYear, getYear } from '../time/calendar';
@@ -18,7 +19,11 @@ interface HtmlPage {
 }
 
 /** Returns an index page that lists the people, and one page for each year that has moments. */
-export function buildHtmlPages(journal: Journal, formatter: DateFormatter): HtmlPage[] {
+export async function buildHtmlPages(
+  journal: Journal,
+  formatter: DateFormatter,
+  checkpoint: Checkpoint,
+): Promise<HtmlPage[]> {
   const monthKeys = Object.keys(journal.months).sort();
   const years = [...new Set(monthKeys.map(getYear))];
   const yearLinks = years.map((year) => `<a href="${year}.html">${year}</a>`);
@@ -26,13 +31,16 @@ export function buildHtmlPages(journal: Journal, formatter: DateFormatter): Html
 
   const people = journal.people.map((person) => renderPerson(person, formatter));
   const indexHtml = renderPage('Your journal', [navigation, '<h2>People</h2>', ...people].join('\n'));
-  const yearPages = years.map((year) => {
-    const months = monthKeys
-      .filter((monthKey) => getYear(monthKey) === year)
-      .map((monthKey) => renderMonth(journal, monthKey, formatter));
-    return { fileName: `${year}.html`, html: renderPage(String(year), [navigation, ...months].join('\n')) };
-  });
-  return [{ fileName: INDEX_FILE_NAME, html: indexHtml }, ...yearPages];
+  const pages = [{ fileName: INDEX_FILE_NAME, html: indexHtml }];
+  for (const year of years) {
+    const months: string[] = [];
+    for (const monthKey of monthKeys.filter((key) => getYear(key) === year)) {
+      await checkpoint();
+      months.push(renderMonth(journal, monthKey, formatter));
+    }
+    pages.push({ fileName: `${year}.html`, html: renderPage(String(year), [navigation, ...months].join('\n')) });
+  }
+  return pages;
 }
 
 function renderPerson({ name, nickname, birthday, notes }: Person, formatter: DateFormatter): string {

@@ -1,3 +1,4 @@
+import { mapInBatches, type Checkpoint } from '../batches';
 import { findById } from '../records';
 import type { BackupDocument, CollectionName } from './backupDocument';
 import { BackupError, describeLocation } from './backupError';
@@ -16,13 +17,13 @@ const COLLECTION_NAMES: readonly CollectionName[] = [
 ];
 
 /** Throws a `BackupError` for the first duplicate id or dangling reference. */
-export function assertReferentialIntegrity(backup: BackupDocument): void {
+export async function assertReferentialIntegrity(backup: BackupDocument, checkpoint: Checkpoint): Promise<void> {
   const { people, moments, photos, films, plans, reminders, reels } = backup;
   for (const collectionName of COLLECTION_NAMES) {
     const ids = backup[collectionName].map((record) => record.id);
     assertUnique(ids, [collectionName]);
   }
-  moments.forEach((moment, index) => {
+  await mapInBatches(moments, checkpoint, (moment, index) => {
     const ownsPhotos = moment.photoIds.every((photoId) => findById(photos, photoId)?.momentId === moment.id);
     assertUnique(moment.personIds, ['moments', index, 'personIds']);
     assertUnique(moment.photoIds, ['moments', index, 'photoIds']);
@@ -30,7 +31,7 @@ export function assertReferentialIntegrity(backup: BackupDocument): void {
     assertResolved(ownsPhotos, ['moments', index, 'photoIds']);
     assertResolved(hasIds(films, [moment.filmId]), ['moments', index, 'filmId']);
   });
-  photos.forEach((photo, index) => {
+  await mapInBatches(photos, checkpoint, (photo, index) => {
     const isListed = findById(moments, photo.momentId)?.photoIds.includes(photo.id) ?? false;
     assertResolved(isListed, ['photos', index, 'momentId']);
   });
@@ -48,11 +49,14 @@ export function assertReferentialIntegrity(backup: BackupDocument): void {
 }
 
 /** Screens skip an id that has no record. Export omits it too, so that it can never prevent a backup. */
-export function removeDanglingReferences(backup: BackupDocument): BackupDocument {
+export async function removeDanglingReferences(
+  backup: BackupDocument,
+  checkpoint: Checkpoint,
+): Promise<BackupDocument> {
   const { people, moments, photos, films, plans, reminders, reels } = backup;
   return {
     ...backup,
-    moments: moments.map((moment) => ({
+    moments: await mapInBatches(moments, checkpoint, (moment) => ({
       ...moment,
       personIds: filterKnownIds(people, moment.personIds),
       photoIds: filterKnownIds(photos, moment.photoIds),

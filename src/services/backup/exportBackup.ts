@@ -20,9 +20,9 @@ import type { Timestamp } from '../../types/time';
 import type { Dependencies } from '../dependencies';
 import { assertFreeSpace } from '../freeSpace';
 import { writeArchive, type EntrySource } from './archiveWriter';
-import { createProgressTracker, yieldToEventLoop } from './progressTracker';
+import { EXPORT_DIRECTORY } from './cleanUp';
+import { createCheckpoint, createProgressTracker, yieldToEventLoop } from './progressTracker';
 
-const EXPORT_DIRECTORY = 'temp/export';
 const ENTRY_HEADER_BYTE_COUNT = 300;
 
 export interface ExportedBackup {
@@ -42,11 +42,14 @@ export async function exportBackup(dependencies: Dependencies, options: TaskOpti
   const exportedAt = toTimestamp(new Date());
   await files.deleteDirectory(EXPORT_DIRECTORY);
 
-  const backup = validateBackupDocument(removeDanglingReferences(toBackupDocument(journal, exportedAt)));
+  const checkpoint = createCheckpoint(options.signal);
+  const unvalidatedBackup = await removeDanglingReferences(toBackupDocument(journal, exportedAt), checkpoint);
+  const backup = await validateBackupDocument(unvalidatedBackup, checkpoint);
   await yieldToEventLoop();
   const documentSource = buildTextSource(DOCUMENT_FILE_NAME, JSON.stringify(backup));
   const mediaSources = await listMediaSources(files, journal, backup);
-  const pages = buildHtmlPages(journal, createDateFormatter(system.getLocaleSettings(), getYear(exportedAt)));
+  const formatter = createDateFormatter(system.getLocaleSettings(), getYear(exportedAt));
+  const pages = await buildHtmlPages(journal, formatter, checkpoint);
   const sources = [documentSource, ...pages.map((page) => buildTextSource(page.fileName, page.html)), ...mediaSources];
   const byteCount = sumByteCounts(sources);
 

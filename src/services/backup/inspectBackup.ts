@@ -6,7 +6,7 @@ import type { FilePath, FileStore } from '../../types/adapters/fileStore';
 import type { TaskOptions } from '../../types/task';
 import type { Dependencies } from '../dependencies';
 import { visitArchiveEntries, type ArchiveEntry } from './archiveReader';
-import { createProgressTracker, yieldToEventLoop, type TrackProgress } from './progressTracker';
+import { createCheckpoint, createProgressTracker, yieldToEventLoop, type TrackProgress } from './progressTracker';
 
 /** A fixed path, so that the next import reclaims the space of a copy that a killed app left behind. */
 const PICKED_ARCHIVE_PATH = 'temp/import/backup.zip';
@@ -55,7 +55,7 @@ export async function inspectBackup(
     throw new BackupError('noDocument');
   }
   await yieldToEventLoop();
-  const backup = parseBackupDocument(documentEntry.bytes);
+  const backup = await parseBackupDocument(documentEntry.bytes, createCheckpoint(options.signal));
 
   // A backup that was unzipped and zipped again has an enclosing directory.
   const directoryPrefix = documentEntry.name.slice(0, -DOCUMENT_FILE_NAME.length);

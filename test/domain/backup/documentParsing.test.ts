@@ -1,13 +1,13 @@
 import { toBackupDocument } from '../../../src/domain/backup/backupDocument';
 import { assertEntryCount } from '../../../src/domain/backup/backupLimits';
-import { parseBackupDocument } from '../../../src/domain/backup/documentParsing';
+import { parseBackupDocument, validateBackupDocument } from '../../../src/domain/backup/documentParsing';
 import { FULL_JOURNAL } from '../../support/backup';
 import { buildJournal } from '../../support/builders';
 
 const DOCUMENT = toBackupDocument(buildJournal(FULL_JOURNAL), '2027-01-09T12:00:00Z');
 
 function parseText(text: string) {
-  return parseBackupDocument(new TextEncoder().encode(text));
+  return parseBackupDocument(new TextEncoder().encode(text), async () => {});
 }
 
 /** Parses `DOCUMENT` with `changes` applied to the first record of one collection. */
@@ -22,24 +22,26 @@ it.each([
   ['indentation and CRLF', JSON.stringify(DOCUMENT, null, '\t').replaceAll('\n', '\r\n')],
   ['a byte order mark', `\ufeff${JSON.stringify(DOCUMENT)}`],
   ['an unknown collection', JSON.stringify({ ...DOCUMENT, tags: [] })],
-])('reads a document with %s', (_description, text) => {
-  expect(parseText(text)).toEqual(DOCUMENT);
+])('reads a document with %s', async (_description, text) => {
+  expect(await parseText(text)).toEqual(DOCUMENT);
 });
 
-it('drops an unknown field of a record', () => {
-  expect(parseWithChanges('plans', { notificationId: 'n1' })).toEqual(DOCUMENT);
+it('drops an unknown field of a record', async () => {
+  expect(await parseWithChanges('plans', { notificationId: 'n1' })).toEqual(DOCUMENT);
 });
 
-it('reads null as an absent optional field', () => {
-  expect(parseWithChanges('people', { nickname: null, notes: null })).toEqual(DOCUMENT);
+it('reads null as an absent optional field', async () => {
+  expect(await parseWithChanges('people', { nickname: null, notes: null })).toEqual(DOCUMENT);
 });
 
-it('refuses text that is not UTF-8, instead of changing a name', () => {
-  expect(() => parseBackupDocument(Buffer.from(JSON.stringify(DOCUMENT), 'latin1'))).toThrow('can’t be read');
+it('refuses text that is not UTF-8, instead of changing a name', async () => {
+  await expect(parseBackupDocument(Buffer.from(JSON.stringify(DOCUMENT), 'latin1'), async () => {})).rejects.toThrow(
+    'can’t be read',
+  );
 });
 
-it('names the record and the field of a schema error', () => {
-  expect(() => parseWithChanges('moments', { startAt: '8 Jan 2027' })).toThrow(
+it('names the record and the field of a schema error', async () => {
+  await expect(parseWithChanges('moments', { startAt: '8 Jan 2027' })).rejects.toThrow(
     'Something in this journal isn’t as Fondly expects. See moments › no. 1 › startAt in data.json.',
   );
 });
@@ -68,14 +70,32 @@ it.each([
   ['plans', { momentId: 'unknown' }, 'brokenReference'],
   ['reminders', { personId: 'unknown' }, 'brokenReference'],
   ['reels', { photoIds: ['unknown'] }, 'brokenReference'],
-])('refuses %s with %j as %s', (collectionName, changes, problem) => {
-  expect(() => parseWithChanges(collectionName, changes)).toThrow(expect.objectContaining({ problem }));
+])('refuses %s with %j as %s', async (collectionName, changes, problem) => {
+  await expect(parseWithChanges(collectionName, changes)).rejects.toThrow(expect.objectContaining({ problem }));
 });
 
-it('refuses a note over the limit, and states the limit', () => {
-  expect(() => parseWithChanges('moments', { note: 'a'.repeat(20_001) })).toThrow(
+it('refuses a note over the limit, and states the limit', async () => {
+  await expect(parseWithChanges('moments', { note: 'a'.repeat(20_001) })).rejects.toThrow(
     'Something in this journal is over one of Fondly’s limits. The limit is 20,000 characters. See moments › no. 1 › note in data.json.',
   );
+});
+
+it('numbers an invalid record from the start of a long collection', async () => {
+  const photos = [...Array(600).fill(DOCUMENT.photos[0]), { ...DOCUMENT.photos[0], width: 0 }];
+
+  await expect(parseText(JSON.stringify({ ...DOCUMENT, photos }))).rejects.toThrow('photos › no. 601 › width');
+});
+
+it('keeps multi-byte characters whole in a document of several chunks', async () => {
+  const moments = DOCUMENT.moments.map((moment) => ({ ...moment, note: '海'.repeat(20_000) }));
+
+  expect(await parseText(JSON.stringify({ ...DOCUMENT, moments }))).toEqual({ ...DOCUMENT, moments });
+});
+
+it('stops validating when a checkpoint rejects', async () => {
+  const checkpoint = () => Promise.reject(new Error('Task aborted'));
+
+  await expect(validateBackupDocument(DOCUMENT, checkpoint)).rejects.toThrow('Task aborted');
 });
 
 it('allows at most 200,000 archive entries', () => {

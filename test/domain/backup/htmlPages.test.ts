@@ -3,13 +3,14 @@ import { createDateFormatter } from '../../../src/domain/time/dateFormatter';
 import { FULL_JOURNAL } from '../../support/backup';
 import { buildFilm, buildJournal, buildMoment, buildPerson, type JournalContent } from '../../support/builders';
 
-function renderPages(content: JournalContent) {
+async function renderPages(content: JournalContent) {
   const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: true }, 2027);
-  return Object.fromEntries(buildHtmlPages(buildJournal(content), formatter).map((page) => [page.fileName, page.html]));
+  const pages = await buildHtmlPages(buildJournal(content), formatter, async () => {});
+  return Object.fromEntries(pages.map((page) => [page.fileName, page.html]));
 }
 
-it('lists the moments of a year by month, earliest first', () => {
-  const headings = renderPages(FULL_JOURNAL)['2026.html'].match(/[^>]+(?=<\/h[123]>)/g);
+it('lists the moments of a year by month, earliest first', async () => {
+  const headings = (await renderPages(FULL_JOURNAL))['2026.html'].match(/[^>]+(?=<\/h[123]>)/g);
 
   expect(headings).toEqual(['2026', 'March', 'Coffee', 'December', 'Movie night']);
 });
@@ -22,20 +23,20 @@ it.each([
   ['2026.html', 'Film: Alien · 1979'],
   ['index.html', 'Birthday: February 29'],
   ['index.html', 'No mushrooms 🍄'],
-])('shows in %s: %s', (fileName, text) => {
-  expect(renderPages(FULL_JOURNAL)[fileName]).toContain(`>${text}<`);
+])('shows in %s: %s', async (fileName, text) => {
+  expect((await renderPages(FULL_JOURNAL))[fileName]).toContain(`>${text}<`);
 });
 
-it('links only to files in the archive', () => {
-  const urls = renderPages(FULL_JOURNAL)['2027.html'].match(/(?<=(href|src)=")[^"]+/g);
+it('links only to files in the archive', async () => {
+  const urls = (await renderPages(FULL_JOURNAL))['2027.html'].match(/(?<=(href|src)=")[^"]+/g);
 
   expect([...new Set(urls)]).toEqual(['index.html', '2026.html', '2027.html', 'photos/a.jpg', 'photos/b.jpg']);
 });
 
-it('escapes every text that the user typed', () => {
+it('escapes every text that the user typed', async () => {
   const markup = '<b class="x">Tom & Jerry</b>';
 
-  const pages = renderPages({
+  const pages = await renderPages({
     people: [buildPerson({ id: 'tom', name: markup, nickname: markup, notes: markup })],
     films: [buildFilm({ title: markup })],
     moments: [buildMoment({ personIds: ['tom'], placeName: markup, note: markup, filmId: '348' })],
