@@ -15,24 +15,21 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.bar, colorStyle, { paddingBottom: insets.bottom + SPACING.md }]}>
-        {buttons.map((button) => (
-          <View key={button.key} style={styles.slot}>
-            {button}
-          </View>
-        ))}
+        <View style={styles.row}>
+          {buttons.map((button) => (
+            <View key={button.key} style={styles.slot}>
+              {button}
+            </View>
+          ))}
+        </View>
       </View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-  },
+  bar: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, borderTopWidth: 1 },
+  // Must have no padding: Yoga resolves a slot's percentage limits against the parent of this row.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   slot: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

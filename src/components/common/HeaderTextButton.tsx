@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
-import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
+import { HEADER_FONT_SCALE } from './ScreenHeader';
 import { Touchable } from './Touchable';
 
 interface HeaderTextButtonProps {
@@ -14,7 +14,7 @@ interface HeaderTextButtonProps {
 export function HeaderTextButton({ label, onPress }: HeaderTextButtonProps): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText, type TextColor } from './AppText';
 
 export const HEADER_HEIGHT = 56;
+
+/** Upper bound of the system text scale in the header. Above it, "Cancel" is wider than its side and wraps. */
+export const HEADER_FONT_SCALE = 1.15;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -23,8 +25,7 @@ export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHea
           variant="bodyStrong"
           color={titleColor}
           numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -37,7 +38,7 @@ export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHea
 
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 80, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexShrink: 0, flexBasis: 82, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, fontSize: 17 },
+  title: { flexShrink: 1, marginHorizontal: 2, fontSize: 17 },
 });
