@@ -9,6 +9,7 @@ import {
   type EncodeRequest,
   type ReelEncoder,
 } from '../types/adapters/reelEncoder';
+import { waitUntilAppActive } from './waitUntilAppActive';
 
 const BITS_PER_SECOND = 8_000_000;
 
@@ -42,24 +43,9 @@ function throwIfAborted(signal: AbortSignal): void {
   }
 }
 
-function waitUntilActiveOrAborted(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    function resolveIfReady(): void {
-      if (AppState.currentState === 'active' || signal.aborted) {
-        appStateSubscription.remove();
-        signal.removeEventListener('abort', resolveIfReady);
-        resolve();
-      }
-    }
-    const appStateSubscription = AppState.addEventListener('change', resolveIfReady);
-    signal.addEventListener('abort', resolveIfReady);
-    resolveIfReady();
-  });
-}
-
 /** A backgrounded app can lose the GPU and the hardware encoder, so such a failure restarts in the foreground. */
 async function encodeInForeground(request: NativeEncodeRequest, signal: AbortSignal): Promise<void> {
-  await waitUntilActiveOrAborted(signal);
+  await waitUntilAppActive(signal);
   throwIfAborted(signal);
 
   let hasLeftForeground = false;

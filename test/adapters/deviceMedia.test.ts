@@ -12,6 +12,7 @@ import { createDevicePhotoPicker } from '../../src/adapters/devicePhotoPicker';
 import { createDeviceSharing } from '../../src/adapters/deviceSharing';
 import { createDeviceViewCapture } from '../../src/adapters/deviceViewCapture';
 import type { PixelSize } from '../../src/types/adapters/media';
+import { mockAppState, setAppState } from '../support/appState';
 import { clearFileSystem, writeNativeFile } from './legacyFileSystemMock';
 
 jest.mock('../../modules/backup-exclusion', () => ({ excludeFromBackup: jest.fn() }));
@@ -200,18 +201,35 @@ describe('sharing', () => {
 });
 
 describe('view capture', () => {
-  it.each([2, 3])('writes exactly the requested pixels at a pixel ratio of %i', async (pixelRatio) => {
-    jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+  const request = { width: 1080, height: 1920, format: 'png', targetPath: 'temp/caption.png' } as const;
+
+  beforeEach(() => {
+    mockAppState();
     // RNViewShot.mm renders points at the screen's scale and returns a path. ViewShot.java scales to pixels.
     jest.mocked(captureRef).mockImplementation(async (_view, { format, width = 0, height = 0 } = {}) => {
-      const scale = Platform.OS === 'ios' ? pixelRatio : 1;
+      const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
       const uri = writeNativeFile('file:///tmp/ReactNative/1.png', `${format} ${width * scale}x${height * scale}`);
       return Platform.OS === 'ios' ? '/tmp/ReactNative/1.png' : uri;
     });
-    const request = { width: 1080, height: 1920, format: 'png', targetPath: 'temp/caption.png' } as const;
+  });
+
+  it.each([2, 3])('writes exactly the requested pixels at a pixel ratio of %i', async (pixelRatio) => {
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
 
     await createDeviceViewCapture().captureView({} as View, request);
 
     expect(await files.readText('temp/caption.png')).toBe('png 1080x1920');
+  });
+
+  it('defers a capture until the app returns to the foreground', async () => {
+    setAppState('background');
+
+    const capture = createDeviceViewCapture().captureView({} as View, request);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(captureRef).not.toHaveBeenCalled();
+
+    setAppState('active');
+    await capture;
+    expect(captureRef).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,9 +1,8 @@
-import { AppState, type AppStateStatus } from 'react-native';
-
 import { createFakeFileStore } from '../../dev/fakes/fakeFileStore';
 import { reelEncoderModule } from '../../modules/reel-encoder';
 import { createDeviceReelEncoder } from '../../src/adapters/deviceReelEncoder';
 import { EncodeError, type EncodeRequest } from '../../src/types/adapters/reelEncoder';
+import { mockAppState, setAppState } from '../support/appState';
 
 jest.mock('../../modules/reel-encoder', () => {
   const { EventEmitter } = jest.requireActual('expo');
@@ -11,7 +10,6 @@ jest.mock('../../modules/reel-encoder', () => {
 });
 
 const nativeModule = jest.mocked(reelEncoderModule);
-const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 const REQUEST: EncodeRequest = {
   width: 1080,
@@ -35,11 +33,6 @@ function buildNativeError(code: string): Error {
   return Object.assign(new Error('Native call rejected'), { code });
 }
 
-function setAppState(state: AppStateStatus): void {
-  AppState.currentState = state;
-  [...appStateListeners].forEach((listener) => listener(state));
-}
-
 function failOnceInBackground(nativeCode: string): void {
   nativeModule.encodeReel.mockImplementationOnce(async () => {
     setAppState('background');
@@ -54,12 +47,7 @@ function flushMicrotasks(): Promise<void> {
 beforeEach(() => {
   nativeModule.encodeReel.mockReset();
   nativeModule.cancelEncoding.mockReset();
-  appStateListeners.clear();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  setAppState('active');
+  mockAppState();
 });
 
 describe('encoding', () => {

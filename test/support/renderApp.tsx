@@ -1,18 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState, TextInput, View, type AppStateStatus } from 'react-native';
+import { TextInput, View, type AppStateStatus } from 'react-native';
 
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { App } from '../../src/App';
 import type { VideoPlayerProps } from '../../src/types/adapters/media';
 import type { DateTimePickerProps } from '../../src/types/adapters/system';
+import { mockAppState, setAppState } from './appState';
 import type { JournalContent } from './builders';
 import { createDevice } from './device';
 
 /** Long enough for the promises and animation frames that follow an interaction. */
 const SETTLE_DURATION_MS = 50;
-
-const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 function FakeDateTimePicker({ value, onConfirm }: DateTimePickerProps): ReactNode {
   return <TextInput aria-label="System picker" value={value} onChangeText={onConfirm} />;
@@ -31,11 +30,7 @@ export async function advanceTime(durationMs: number = SETTLE_DURATION_MS): Prom
 
 /** Starts the app on `device`. */
 export async function launchAppOn(device: FakeAdapters): Promise<void> {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  AppState.currentState = 'active';
+  mockAppState();
   render(<App adapters={{ ...device, DateTimePicker: FakeDateTimePicker, VideoPlayer: FakeVideoPlayer }} />);
   await advanceTime();
 }
@@ -54,8 +49,7 @@ export async function relaunchApp(device: FakeAdapters): Promise<void> {
 }
 
 export async function changeAppState(status: AppStateStatus): Promise<void> {
-  AppState.currentState = status;
-  act(() => appStateListeners.forEach((listener) => listener(status)));
+  act(() => setAppState(status));
   await advanceTime();
 }
 
