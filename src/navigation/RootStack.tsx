@@ -27,10 +27,15 @@ import { StorageScreen } from '../screens/StorageScreen';
 import { TimelineScreen } from '../screens/TimelineScreen';
 import { YearInReviewScreen } from '../screens/YearInReviewScreen';
 import type { RouteParams } from '../types/navigation';
+import { useHubBackButton } from './useHubBackButton';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with the week strip and the video's scrubber. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactNode {
+  useHubBackButton();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group screenOptions={{ animation: 'none' }}>
@@ -40,12 +45,12 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="Profile" component={ProfileScreen} />
       </Stack.Group>
       <Stack.Group>
-        <Stack.Screen name="Day" component={DayScreen} />
+        <Stack.Screen name="Day" component={DayScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="MomentDetail" component={MomentDetailScreen} />
         <Stack.Screen name="PersonProfile" component={PersonProfileScreen} />
         <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
-        <Stack.Screen name="ReelDetail" component={ReelDetailScreen} />
+        <Stack.Screen name="ReelDetail" component={ReelDetailScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="PosterDetail" component={PosterDetailScreen} />
         <Stack.Screen name="YearInReview" component={YearInReviewScreen} />
         <Stack.Screen name="BackupExport" component={BackupExportScreen} />

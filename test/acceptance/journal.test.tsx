@@ -1,7 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildMoment, buildPerson } from '../support/builders';
-import { enterText, launchApp, pickDateOrTime, pressButton, pressControl, relaunchApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from '../support/renderApp';
 
 const sam = buildPerson({ id: 'sam', name: 'Sam' });
 const mia = buildPerson({ id: 'mia', name: 'Mia' });
@@ -86,3 +95,39 @@ it('check 12: deleting a person', async () => {
   expect(screen.getByRole('button', { name: 'Thursday, January 7, Coffee' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Friday, January 8, Dinner with Mia' })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  describe('back button', () => {
+    async function pressHardwareBack() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime();
+    }
+
+    it('closes a pushed screen', async () => {
+      await launchApp({ people: [sam] });
+      await openSamProfile();
+
+      await pressHardwareBack();
+
+      expect(screen.getByRole('tab', { name: 'People' })).toBeSelected();
+    });
+
+    it('goes from another root screen to Timeline', async () => {
+      await launchApp();
+      await pressControl('tab', 'Reels');
+
+      await pressHardwareBack();
+
+      expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+    });
+
+    it('exits from Timeline', async () => {
+      const exitSpy = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+      await launchApp();
+
+      await pressHardwareBack();
+
+      expect(exitSpy).toHaveBeenCalledTimes(1);
+    });
+  });
+}
