@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/common/AppText';
 import { IconButton } from '../components/common/IconButton';
+import { useAnnouncement } from '../components/common/useAnnouncement';
 import { ZoomablePhoto } from '../components/moment/ZoomablePhoto';
 import { useTheme } from '../contexts/ThemeContext';
 import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
@@ -22,6 +23,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const [isZoomed, setIsZoomed] = useState(false);
   const moment = findMoment(months, route.params.momentId);
   const photos = moment ? listMomentPhotos(months, moment) : [];
+  const positionText = `${photoIndex + 1} of ${photos.length}`;
+  useAnnouncement(`Photo ${positionText}`);
 
   function showPhoto(index: number): void {
     setPhotoIndex(index);
@@ -29,7 +32,11 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   }
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.mediaBackground }]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={navigation.goBack}
+      style={[styles.screen, { backgroundColor: colors.mediaBackground }]}
+    >
       <StatusBar style="light" />
       <FlatList
         ref={listRef}
@@ -58,8 +65,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             isDisabled={photoIndex === 0}
             onPress={() => showPhoto(photoIndex - 1)}
           />
-          <AppText aria-live="polite" variant="labelStrong" color="onMedia">
-            {photoIndex + 1} of {photos.length}
+          <AppText variant="labelStrong" color="onMedia">
+            {positionText}
           </AppText>
           <IconButton
             icon="chevron-forward"

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -7,11 +7,13 @@ import { HeaderTextButton } from '../components/common/HeaderTextButton';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SearchField } from '../components/common/SearchField';
+import { useAnnouncement } from '../components/common/useAnnouncement';
 import { SearchFilterBar } from '../components/search/SearchFilterBar';
 import { SearchIntroduction } from '../components/search/SearchIntroduction';
 import { SearchResultList } from '../components/search/SearchResultList';
 import { listMomentYears } from '../domain/moment/momentCounts';
 import { listPlaceSuggestions } from '../domain/moment/placeSuggestions';
+import { findById } from '../domain/records';
 import {
   EMPTY_FILTERS,
   hasFilters,
@@ -26,19 +28,28 @@ import { useSearchIndex } from '../hooks/useSearchIndex';
 import { SPACING } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
 
+const NO_RESULTS_TITLE = 'No moments found';
+
 export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactNode {
   const journal = useJournal();
   const { index, isIndexing } = useSearchIndex(journal);
-  const [criteria, setCriteria] = useState<SearchCriteria>({
+  const [enteredCriteria, setCriteria] = useState<SearchCriteria>({
     query: params?.query ?? '',
     filters: { ...EMPTY_FILTERS, years: params ? [params.year] : [] },
   });
+  // A person can be deleted or merged on a screen above this one. A new `criteria` object scrolls to the top.
+  const criteria = useMemo(() => {
+    const personIds = enteredCriteria.filters.personIds.filter((personId) => findById(journal.people, personId));
+    return { ...enteredCriteria, filters: { ...enteredCriteria.filters, personIds } };
+  }, [enteredCriteria, journal.people]);
   const isFiltered = hasFilters(criteria.filters);
   const hasCriteria = isFiltered || parseSearchTerms(criteria.query).length > 0;
   const moments = hasCriteria ? searchMoments(index, criteria) : [];
   // Filters describe moments, so no person can pass one.
   const people = isFiltered ? [] : searchPeople(journal.people, criteria.query);
   const recentPlaceNames = listPlaceSuggestions(journal.months, '');
+  const hasNoResults = hasCriteria && moments.length === 0 && people.length === 0 && !isIndexing;
+  useAnnouncement(hasNoResults ? NO_RESULTS_TITLE : undefined);
 
   const setQuery = (query: string): void => setCriteria({ ...criteria, query });
   const setFilters = (filters: SearchFilters): void => setCriteria({ ...criteria, filters });
@@ -62,11 +73,11 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         </ScrollContent>
       );
     }
-    if (moments.length === 0 && people.length === 0 && !isIndexing) {
+    if (hasNoResults) {
       const message = isFiltered ? 'Nothing matches with these filters.' : 'Check the spelling, or try fewer words.';
       return (
         <ScrollContent>
-          <CompactEmptyState icon="search-outline" title="No moments found" message={message}>
+          <CompactEmptyState icon="search-outline" title={NO_RESULTS_TITLE} message={message}>
             {isFiltered && <Button label="Clear filters" variant="secondary" isCompact onPress={clearFilters} />}
           </CompactEmptyState>
         </ScrollContent>

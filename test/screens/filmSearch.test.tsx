@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import type { FilmSearchResult } from '../../src/types/adapters/filmSource';
@@ -111,6 +112,13 @@ describe('Film Search', () => {
 
     expect(screen.getByText('Keep it to 200 characters or fewer')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use title as typed' })).toBeDisabled();
+  });
+
+  it('announces a field error to a screen reader', async () => {
+    await enterText('Film title', 'a'.repeat(201));
+    await advanceTime(600);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Keep it to 200 characters or fewer');
   });
 
   it('attaches the film when its poster cannot be downloaded', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { INDEX_BATCH_SIZE } from '../../src/domain/search/search';
 import { LIGHT_COLORS } from '../../src/theme/colors';
@@ -49,6 +50,31 @@ describe('Search', () => {
     await enterText(QUERY_LABEL, 'RAMEN');
 
     expect(listResultLabels()).toEqual([DINNER_LABEL]);
+  });
+
+  it('announces only the result of the finished query to a screen reader', async () => {
+    await openSearch();
+    const announceSpy = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await enterText(QUERY_LABEL, 'ra');
+    await enterText(QUERY_LABEL, 'ramen');
+    await advanceTime(600);
+
+    expect(announceSpy.mock.calls).toEqual([['1 moment']]);
+  });
+
+  it('drops the filter of a person who is deleted', async () => {
+    await openSearch();
+    await selectFilter('Person', 'Zoë');
+    await pressButton(DINNER_LABEL);
+    await pressButton('Zoë');
+    await pressButton('Edit');
+    await pressButton('Delete person');
+    await pressButton('Back');
+
+    await enterText(QUERY_LABEL, 'graca');
+
+    expect(listResultLabels()).toEqual([COFFEE_LABEL]);
   });
 
   it('highlights the match as it was written', async () => {

@@ -46,7 +46,11 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
           onPress={onClose}
           style={[!isFullHeight && styles.fullHeight, { minHeight: insets.top + SPACING.xl }]}
         />
-        <View style={[styles.sheet, sizeStyle, { backgroundColor: colors.background }]}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, sizeStyle, { backgroundColor: colors.background }]}
+        >
           <ScreenHeader
             title={title}
             leading={onConfirm && <HeaderTextButton label="Cancel" onPress={onClose} />}

@@ -16,7 +16,7 @@ interface CompactEmptyStateProps {
 /** Shorter than an `EmptyState`, so that it stays in view above the keyboard. */
 export function CompactEmptyState({ icon, title, message, children }: CompactEmptyStateProps): ReactNode {
   return (
-    <View aria-live="polite" style={styles.emptyState}>
+    <View style={styles.emptyState}>
       <IconBadge icon={icon} size={56} />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>

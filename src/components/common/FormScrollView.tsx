@@ -9,7 +9,10 @@ interface FormScrollViewProps extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** Keeps the caret above the keyboard. A list with an input passes it as `renderScrollComponent`. */
+/**
+ * Keeps the caret, and the end of the content, above the keyboard. Neither platform resizes the window for it,
+ * so a list on a screen with an input passes this as `renderScrollComponent`.
+ */
 export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={CARET_CLEARANCE} />;
 }

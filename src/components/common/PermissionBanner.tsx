@@ -4,6 +4,7 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import type { IconName } from '../../theme/icons';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { useAnnouncement } from './useAnnouncement';
 
 interface PermissionBannerProps {
   icon: IconName;
@@ -14,6 +15,7 @@ interface PermissionBannerProps {
 /** Explains a refused permission and opens the app's page in the system settings. */
 export function PermissionBanner(bannerProps: PermissionBannerProps): ReactNode {
   const { system } = useDependencies();
+  useAnnouncement(bannerProps.title);
   return (
     <Banner {...bannerProps}>
       <Button label="Open Settings" isCompact onPress={system.openAppSettings} />

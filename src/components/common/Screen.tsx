@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,9 @@ import { HeaderArtwork } from './HeaderArtwork';
 import { HeaderTextButton } from './HeaderTextButton';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
+
+/** Before iOS 26, the status bar above a sheet has a black background in both themes. */
+const HAS_BLACK_SHEET_BACKDROP = Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 26;
 
 type ExitButtonKind = 'back' | 'close' | 'cancel';
 
@@ -32,6 +36,7 @@ export function Screen({ title, exitButton, leading, trailing, hasArtwork, child
   const topInset = isSheet ? 0 : insets.top;
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: topInset }]}>
+      {isSheet && HAS_BLACK_SHEET_BACKDROP && <StatusBar style="light" />}
       {hasArtwork && <HeaderArtwork topInset={topInset} />}
       <ScreenHeader
         title={title}

@@ -18,6 +18,8 @@ export function ScrollContent({ ref, children }: ScrollContentProps): ReactNode 
     <FormScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
+      // On iOS, neither a multiline input nor the number pad has a key that closes the keyboard.
+      keyboardDismissMode="interactive"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
     >

@@ -44,17 +44,19 @@ export function FilmPoster({ title, uri }: FilmPosterProps): ReactNode {
 
 function TitleCard({ title }: { title: string }): ReactNode {
   return (
-    <LinearGradient aria-hidden colors={TITLE_CARD_GRADIENT} style={[styles.frame, styles.titleCard]}>
-      <AppText
-        color="onMedia"
-        isCentered
-        numberOfLines={6}
-        allowFontScaling={false}
-        style={title.length <= MAX_SHORT_TITLE_LENGTH ? styles.shortTitle : styles.longTitle}
-      >
-        {title}
-      </AppText>
-    </LinearGradient>
+    <View aria-hidden>
+      <LinearGradient colors={TITLE_CARD_GRADIENT} style={[styles.frame, styles.titleCard]}>
+        <AppText
+          color="onMedia"
+          isCentered
+          numberOfLines={6}
+          allowFontScaling={false}
+          style={title.length <= MAX_SHORT_TITLE_LENGTH ? styles.shortTitle : styles.longTitle}
+        >
+          {title}
+        </AppText>
+      </LinearGradient>
+    </View>
   );
 }
 

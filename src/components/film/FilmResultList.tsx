@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { RowGroup } from '../common/RowGroup';
 import { Touchable } from '../common/Touchable';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { POSTER_FRAME } from './FilmPoster';
 import { FilmSummary } from './FilmSummary';
 
@@ -24,10 +25,12 @@ interface FilmResultListProps {
 }
 
 export function FilmResultList({ results, isLoading, savingResultId, onSelect }: FilmResultListProps): ReactNode {
+  const statusText = isLoading ? 'Searching…' : `${formatCount(results.length, 'film')} from TMDB`;
+  useAnnouncement(statusText);
   return (
     <View style={styles.list}>
-      <AppText aria-live="polite" variant="labelStrong" color="textMuted">
-        {isLoading ? 'Searching…' : `${formatCount(results.length, 'film')} from TMDB`}
+      <AppText variant="labelStrong" color="textMuted">
+        {statusText}
       </AppText>
       <RowGroup>
         {results.length === 0

@@ -4,6 +4,7 @@ import type { IconName } from '../../theme/icons';
 import type { FilmSearchFailure } from '../../types/filmSearch';
 import { Button } from '../common/Button';
 import { CompactEmptyState } from '../common/CompactEmptyState';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 type NoticeKind = FilmSearchFailure | 'noResults';
 
@@ -36,6 +37,7 @@ interface FilmSearchNoticeProps {
 }
 
 export function FilmSearchNotice({ kind, onRetry }: FilmSearchNoticeProps): ReactNode {
+  useAnnouncement(NOTICES[kind].title);
   return (
     <CompactEmptyState {...NOTICES[kind]}>
       {onRetry && <Button label="Try again" icon="refresh" variant="secondary" isCompact onPress={onRetry} />}

@@ -10,6 +10,7 @@ import type { Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { CardSegment } from '../common/CardSegment';
+import { FormScrollView } from '../common/FormScrollView';
 import { ScreenList } from '../common/ScreenList';
 import { SearchField } from '../common/SearchField';
 import { PersonRow } from './PersonRow';
@@ -34,6 +35,7 @@ export function MergeCandidateList({ journal, person, onSelect }: MergeCandidate
       <ScreenList
         data={listedPeople}
         keyExtractor={(candidate) => candidate.id}
+        renderScrollComponent={FormScrollView}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <AppText color="textMuted" isCentered>

@@ -8,7 +8,10 @@ import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/RowGroup';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { PersonRow } from './PersonRow';
+
+const TITLE = 'Already in your journal';
 
 interface NamesakeNoticeProps {
   namesakes: readonly Person[];
@@ -18,9 +21,10 @@ interface NamesakeNoticeProps {
 
 export function NamesakeNotice({ namesakes, months, onOpen }: NamesakeNoticeProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(TITLE);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.accentTint }]}>
-      <AppText variant="labelStrong">Already in your journal</AppText>
+    <View style={[styles.notice, { backgroundColor: colors.accentTint }]}>
+      <AppText variant="labelStrong">{TITLE}</AppText>
       <RowGroup>
         {namesakes.map((person) => (
           <PersonRow

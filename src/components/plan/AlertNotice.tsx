@@ -6,12 +6,14 @@ import type { AlertSummary } from '../../domain/plan/alertWording';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export function AlertNotice({ summary }: { summary: AlertSummary }): ReactNode {
   const { colors } = useTheme();
   const color = summary.isScheduled ? 'textMuted' : 'danger';
+  useAnnouncement(summary.isScheduled ? undefined : summary.text);
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       <Icon
         name={summary.isScheduled ? 'notifications-outline' : 'notifications-off-outline'}
         size={18}

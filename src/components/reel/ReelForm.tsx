@@ -14,6 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
 import { TextField } from '../common/TextField';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { PhotoSelectionHeading } from '../story/PhotoSelectionHeading';
 import { SelectablePhotoGrid, type PhotoSelection } from '../story/SelectablePhotoGrid';
 import { ReelScopeField } from './ReelScopeField';
@@ -45,6 +46,8 @@ export function ReelForm({ form, onSubmit }: ReelFormProps): ReactNode {
   const hasEnoughInScope = selection.references.length >= MIN_REEL_PHOTO_COUNT;
   const hasEnoughSelected = selectedCount >= MIN_REEL_PHOTO_COUNT;
   const isAwaitingPerson = scope.scope === 'person' && scope.scopeRef === undefined && people.length > 0;
+  const summaryText = hasEnoughSelected ? formatReelLength(selectedCount) : `Pick at least ${MIN_REEL_PHOTO_COUNT}`;
+  useAnnouncement(selection.isEdited ? summaryText : undefined);
 
   const header = (
     <View style={styles.header}>
@@ -68,9 +71,9 @@ export function ReelForm({ form, onSubmit }: ReelFormProps): ReactNode {
       />
       {hasEnoughInScope && (
         <ActionBar>
-          <View aria-live="polite" style={styles.summary}>
+          <View style={styles.summary}>
             <AppText variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {hasEnoughSelected ? formatReelLength(selectedCount) : `Pick at least ${MIN_REEL_PHOTO_COUNT}`}
+              {summaryText}
             </AppText>
           </View>
           <Button

@@ -11,7 +11,9 @@ import type { Moment, Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { CardSegment } from '../common/CardSegment';
+import { FormScrollView } from '../common/FormScrollView';
 import { ScreenList } from '../common/ScreenList';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { PersonResults } from './PersonResults';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -36,6 +38,8 @@ export function SearchResultList(props: SearchResultListProps): ReactNode {
   const [pagination, setPagination] = useState({ criteria, rowCount: PAGE_SIZE });
   const rowCount = pagination.criteria === criteria ? pagination.rowCount : PAGE_SIZE;
   const terms = parseSearchTerms(criteria.query);
+  const statusText = isIncomplete ? 'Searching…' : formatCount(moments.length, 'moment');
+  useAnnouncement(statusText);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -49,12 +53,13 @@ export function SearchResultList(props: SearchResultListProps): ReactNode {
       onEndReached={
         rowCount < moments.length ? () => setPagination({ criteria, rowCount: rowCount + PAGE_SIZE }) : undefined
       }
+      renderScrollComponent={FormScrollView}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       ListHeaderComponent={
         <View style={styles.header}>
           {people.length > 0 && <PersonResults people={people} terms={terms} onOpenPerson={onOpenPerson} />}
-          <AppText role="heading" aria-live="polite" variant="labelStrong" color="textMuted">
-            {isIncomplete ? 'Searching…' : formatCount(moments.length, 'moment')}
+          <AppText role="heading" variant="labelStrong" color="textMuted">
+            {statusText}
           </AppText>
         </View>
       }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../common/Banner';
 import { PermissionBanner } from '../common/PermissionBanner';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export interface PhotoLibraryExport {
   /** `undefined` until the user tries to add the file. */
@@ -16,6 +17,8 @@ interface PhotoLibraryNoticeProps extends Pick<PhotoLibraryExport, 'outcome'> {
 }
 
 export function PhotoLibraryNotice({ outcome, isNewlySaved }: PhotoLibraryNoticeProps): ReactNode {
+  const savedTitle = isNewlySaved ? 'Saved in Reels and Photos' : 'Added to Photos';
+  useAnnouncement(outcome === 'saved' ? savedTitle : undefined);
   switch (outcome) {
     case 'denied':
       return (
@@ -26,7 +29,7 @@ export function PhotoLibraryNotice({ outcome, isNewlySaved }: PhotoLibraryNotice
         />
       );
     case 'saved':
-      return <Banner icon="checkmark-circle" title={isNewlySaved ? 'Saved in Reels and Photos' : 'Added to Photos'} />;
+      return <Banner icon="checkmark-circle" title={savedTitle} />;
     case undefined:
       return isNewlySaved && <Banner icon="checkmark-circle" title="Saved in Reels" />;
   }
