@@ -1,4 +1,5 @@
 import type { Person } from '../types/entities';
+import { memoizeByReference } from './memoize';
 
 /** Returns "1 moment" or "3 moments". */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
@@ -30,11 +31,37 @@ export function getShortName({ name, nickname }: Pick<Person, 'name' | 'nickname
   return /^(mr|mrs|ms|dr|aunt|auntie|uncle|grandma|grandpa|the|.*\.)$/i.test(firstWord) ? name : firstWord;
 }
 
+const groupPeopleByShortName = memoizeByReference((people: readonly Person[]) => {
+  const groups = new Map<string, Person[]>();
+  for (const person of people) {
+    const shortName = getShortName(person);
+    groups.set(shortName, [...(groups.get(shortName) ?? []), person]);
+  }
+  return groups;
+});
+
+/** Returns "Sam K." for Sam Kim. Returns the full name when it has no last name to abbreviate. */
+function getNameWithInitial(person: Person): string {
+  const shortName = getShortName(person);
+  const [initial] = person.name.split(/\s+/).slice(1).at(-1) ?? '';
+  return initial && shortName !== person.name && /\p{L}/u.test(initial) ? `${shortName} ${initial}.` : person.name;
+}
+
+/** Returns the shortest of "Sam", "Sam K." and "Sam Kim" that tells `person` apart from the rest of `people`. */
+export function getDistinctName(person: Person, people: readonly Person[]): string {
+  const shortName = getShortName(person);
+  const namesakes = (groupPeopleByShortName(people).get(shortName) ?? []).filter(({ id }) => id !== person.id);
+  if (namesakes.length === 0) {
+    return shortName;
+  }
+  const nameWithInitial = getNameWithInitial(person);
+  return namesakes.some((namesake) => getNameWithInitial(namesake) === nameWithInitial) ? person.name : nameWithInitial;
+}
+
 /** Returns "Sam", "Sam and Mia", "Sam, Mia and Ari" or "Sam, Mia and 2 more". */
 export function formatPeople(people: readonly Person[]): string {
+  const getName = (person: Person): string => getDistinctName(person, people);
   const names =
-    people.length > 3
-      ? [...people.slice(0, 2).map(getShortName), `${people.length - 2} more`]
-      : people.map(getShortName);
+    people.length > 3 ? [...people.slice(0, 2).map(getName), `${people.length - 2} more`] : people.map(getName);
   return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }

@@ -1,14 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 
 import { useDependencies } from '../contexts/DependenciesContext';
 import { deleteMoment } from '../services/moments';
-import type { Navigation } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { hasRouteParam, useUpdateStack } from './useUpdateStack';
 
-/** Returns a function that asks, deletes the moment, calls `onDeleted`, and closes the moment's form and detail. */
+/** Returns a function that asks, deletes the moment, calls `onDeleted`, and closes each of its screens. */
 export function useMomentDeletion(momentId: string, onDeleted?: () => void): () => void {
   const dependencies = useDependencies();
-  const navigation = useNavigation<Navigation>();
+  const currentRoute = useRoute();
+  const updateStack = useUpdateStack();
 
   const [requestDeletion] = useAsyncAction('Couldn’t delete this moment', async () => {
     const isConfirmed = await dependencies.dialogs.requestConfirmation({
@@ -21,8 +22,10 @@ export function useMomentDeletion(momentId: string, onDeleted?: () => void): () 
     if (isConfirmed) {
       await deleteMoment(dependencies, momentId);
       onDeleted?.();
-      const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'MomentDetail';
-      navigation.pop(isAboveDetail ? 2 : 1);
+      // The form of a restored draft has no `momentId` parameter, so the current route is matched by its key.
+      updateStack((routes) =>
+        routes.filter((route) => route.key !== currentRoute.key && !hasRouteParam(route, 'momentId', momentId)),
+      );
     }
   });
 

@@ -1,18 +1,14 @@
-import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
-
 import { useDependencies } from '../contexts/DependenciesContext';
 import { deletePerson, mergePeople } from '../services/people';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { Person } from '../types/entities';
-import type { Navigation } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
-
-type StackRoute = NavigationState['routes'][number];
+import { hasRouteParam, useUpdateStack, type StackRoute } from './useUpdateStack';
 
 /** Returns a function that asks, deletes the person, calls `onDeleted`, and closes each of their screens. */
 export function usePersonDeletion({ id, name }: Pick<Person, 'id' | 'name'>, onDeleted: () => void): () => void {
   const dependencies = useDependencies();
-  const navigation = useNavigation<Navigation>();
+  const updateStack = useUpdateStack();
 
   const [requestDeletion] = useAsyncAction('Couldn’t delete this person', async () => {
     const isConfirmed = await dependencies.dialogs.requestConfirmation({
@@ -25,7 +21,7 @@ export function usePersonDeletion({ id, name }: Pick<Person, 'id' | 'name'>, onD
     if (isConfirmed) {
       await deletePerson(dependencies, id);
       onDeleted();
-      updateStack(navigation, (routes) => routes.filter((route) => !isPersonRoute(route, id)));
+      updateStack((routes) => routes.filter((route) => !hasRouteParam(route, 'personId', id)));
     }
   });
 
@@ -38,7 +34,7 @@ export function usePersonDeletion({ id, name }: Pick<Person, 'id' | 'name'>, onD
  */
 export function usePersonMerge(): [(target: Person, source: Person) => void, boolean] {
   const dependencies = useDependencies();
-  const navigation = useNavigation<Navigation>();
+  const updateStack = useUpdateStack();
 
   return useAsyncAction('Couldn’t merge these people', async (target: Person, source: Person) => {
     const isConfirmed = await dependencies.dialogs.requestConfirmation({
@@ -51,20 +47,8 @@ export function usePersonMerge(): [(target: Person, source: Person) => void, boo
       await mergePeople(dependencies, target.id, source.id);
       playSuccessHaptic();
       const redirectRoute = (route: StackRoute): StackRoute =>
-        isPersonRoute(route, source.id) ? { ...route, params: { personId: target.id } } : route;
-      updateStack(navigation, (routes) => routes.filter(({ name }) => name !== 'PersonMerge').map(redirectRoute));
+        hasRouteParam(route, 'personId', source.id) ? { ...route, params: { personId: target.id } } : route;
+      updateStack((routes) => routes.filter(({ name }) => name !== 'PersonMerge').map(redirectRoute));
     }
-  });
-}
-
-function isPersonRoute({ params }: StackRoute, personId: string): boolean {
-  return params !== undefined && 'personId' in params && params.personId === personId;
-}
-
-/** A route that keeps its key keeps its screen's state. */
-function updateStack(navigation: Navigation, update: (routes: StackRoute[]) => StackRoute[]): void {
-  navigation.dispatch((state) => {
-    const routes = update(state.routes);
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
   });
 }

@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDependencies } from '../contexts/DependenciesContext';
+import { hasStarted } from '../domain/time/timestamps';
 import { cancelAfterConfirmation, deleteAfterConfirmation, markPlanHappened } from '../services/plans';
 import { playSuccessHaptic } from '../theme/haptics';
+import type { ConfirmationRequest } from '../types/adapters/system';
 import type { Plan } from '../types/entities';
 import type { Navigation } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { hasRouteParam, useUpdateStack } from './useUpdateStack';
+
+const EARLY_COMPLETION_CONFIRMATION: ConfirmationRequest = {
+  title: 'Did it happen already?',
+  message: 'This plan is still ahead. It becomes a moment, and you can correct its date next.',
+  confirmLabel: 'Mark happened',
+  cancelLabel: 'Not yet',
+};
 
 interface PlanActions {
   markHappened: (plan: Plan) => void;
@@ -17,12 +27,18 @@ interface PlanActions {
 export function usePlanActions(): PlanActions {
   const dependencies = useDependencies();
   const navigation = useNavigation<Navigation>();
+  const updateStack = useUpdateStack();
 
   const [markHappened] = useAsyncAction('Couldn’t save this moment', async (plan: Plan) => {
+    const isConfirmed =
+      hasStarted(plan, new Date()) || (await dependencies.dialogs.requestConfirmation(EARLY_COMPLETION_CONFIRMATION));
+    if (!isConfirmed) {
+      return;
+    }
     const momentId = await markPlanHappened(dependencies, plan);
     if (momentId) {
       playSuccessHaptic();
-      navigation.navigate('MomentEdit', { momentId });
+      navigation.navigate('MomentEdit', { momentId, isFromPlan: true });
     }
   });
 
@@ -32,7 +48,7 @@ export function usePlanActions(): PlanActions {
 
   const [deletePlan, isDeleting] = useAsyncAction('Couldn’t delete this plan', async (plan: Plan) => {
     if (await deleteAfterConfirmation(dependencies, 'plan', plan.id)) {
-      navigation.goBack();
+      updateStack((routes) => routes.filter((route) => !hasRouteParam(route, 'planId', plan.id)));
     }
   });
 

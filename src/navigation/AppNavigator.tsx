@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { ToastProvider } from '../components/common/ToastProvider';
 import { AlertPermissionContext } from '../contexts/AlertPermissionContext';
 import { useIsAppLocked } from '../contexts/AppLockContext';
 import { useTheme } from '../contexts/ThemeContext';
@@ -21,7 +22,8 @@ export function AppNavigator(): ReactNode {
   useDraftRestoration(navigationRef, isReady && !isLocked);
   useNotificationRouting(navigationRef);
   useJournalMaintenance();
-  const alertPermission = useAlertSync(useIsInterruptible(navigationRef));
+  const isInterruptible = useIsInterruptible(navigationRef);
+  const alertPermission = useAlertSync(isInterruptible);
 
   const navigationTheme = {
     ...DefaultTheme,
@@ -32,7 +34,9 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <AlertPermissionContext value={alertPermission}>
-        <RootStack />
+        <ToastProvider isHidden={!isInterruptible}>
+          <RootStack />
+        </ToastProvider>
       </AlertPermissionContext>
     </NavigationContainer>
   );

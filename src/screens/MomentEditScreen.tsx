@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionBar } from '../components/common/ActionBar';
+import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
@@ -46,6 +47,13 @@ export function MomentEditScreen(screenProps: ScreenProps<'MomentEdit'>): ReactN
       trailing={!isNew && <IconButton icon="trash-outline" label="Delete" onPress={requestDeletion} />}
     >
       <ScrollContent ref={scrollViewRef}>
+        {screenProps.route.params.isFromPlan && (
+          <Banner
+            icon="checkmark-circle-outline"
+            title="Saved as a moment"
+            message="Pick its kind and add the details."
+          />
+        )}
         <MomentTypeField
           value={draft.type}
           error={formik.submitCount > 0 ? errors.type : undefined}
@@ -78,6 +86,7 @@ export function MomentEditScreen(screenProps: ScreenProps<'MomentEdit'>): ReactN
           isImporting={draftPhotos.isImporting}
           onAdd={draftPhotos.addPhotos}
           onRemove={draftPhotos.removePhoto}
+          onReorder={(photos) => setFieldValue('photos', photos)}
         />
       </ScrollContent>
       <ActionBar>

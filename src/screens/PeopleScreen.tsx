@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -12,13 +13,16 @@ import { useNow } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
 import { listOverduePeople } from '../domain/person/keepInTouch';
 import { sortPeopleByName } from '../domain/person/people';
+import { getDistinctName } from '../domain/wording';
 import { useJournal } from '../hooks/useJournal';
+import type { Person } from '../types/entities';
 import type { ScreenProps } from '../types/navigation';
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactNode {
   const journal = useJournal();
   const { languageTag } = useLocale();
   const now = useNow();
+  const listRef = useRef<FlashListRef<Person>>(null);
   const sortedPeople = sortPeopleByName(journal.people, languageTag);
   const overduePeople = listOverduePeople(journal, now);
 
@@ -29,15 +33,24 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactNode {
     navigation.navigate('PersonProfile', { personId });
   }
 
+  function planHangout(person: Person): void {
+    navigation.navigate('PlanEdit', {
+      kind: 'plan',
+      personId: person.id,
+      title: `Catch up with ${getDistinctName(person, journal.people)}`,
+    });
+  }
+
   return (
     <Screen title="People" trailing={<IconButton icon="add" label="New person" onPress={addPerson} />}>
       {sortedPeople.length > 0 ? (
         <PeopleList
+          listRef={listRef}
           people={sortedPeople}
           overduePeople={overduePeople}
           months={journal.months}
           onOpen={openProfile}
-          onPlan={(personId) => navigation.navigate('PlanEdit', { kind: 'plan', personId })}
+          onPlan={planHangout}
           onAdd={addPerson}
         />
       ) : (
@@ -51,7 +64,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactNode {
           </EmptyState>
         </ScrollContent>
       )}
-      <HubBar />
+      <HubBar onScrollToTop={() => listRef.current?.scrollToTop({ animated: true })} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DataSection } from '../components/backup/DataSection';
 import { EraseButton } from '../components/backup/EraseButton';
@@ -28,6 +29,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const [isAppLockEnabled, setAppLockEnabled] = useAppLockSetting();
   const dataSection = useDataSection();
   const erasure = useEraseEverything(() => navigation.replace('Timeline'));
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const statistics = [
     { label: 'Moments', count: listMoments(months).length },
     { label: 'People', count: people.length },
@@ -36,7 +38,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
 
   return (
     <Screen title="Profile">
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <StatisticsCard statistics={statistics} />
         <RowGroup>
           <ListRow
@@ -68,7 +70,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         </Section>
         <EraseButton {...erasure} />
       </ScrollContent>
-      <HubBar />
+      <HubBar onScrollToTop={() => scrollViewRef.current?.scrollTo({ y: 0 })} />
     </Screen>
   );
 }

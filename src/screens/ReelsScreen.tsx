@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -34,6 +35,7 @@ function listGridItems(reels: readonly Reel[], posters: readonly StoryPoster[]):
 
 export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactNode {
   const { months, people, reels, storyPosters } = useJournal();
+  const listRef = useRef<FlashListRef<GridItem>>(null);
   const items = listGridItems(reels, storyPosters);
   const openReelForm = (): void => navigation.navigate('ReelCreate', {});
 
@@ -66,11 +68,12 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactNode {
             title="No reels yet"
             message="Turn your photos into a short film of a friend, a few weeks or a year."
           >
-            <Button icon="add" label="New reel" onPress={openReelForm} />
+            <Button label="New reel" onPress={openReelForm} />
           </EmptyState>
         </ScrollContent>
       ) : (
         <ScreenList
+          ref={listRef}
           data={items}
           numColumns={COLUMN_COUNT}
           horizontalPadding={SPACING.gutter - CELL_PADDING}
@@ -84,7 +87,7 @@ export function ReelsScreen({ navigation }: ScreenProps<'Reels'>): ReactNode {
           renderItem={({ item }) => <View style={styles.cell}>{renderGridItem(item)}</View>}
         />
       )}
-      <HubBar />
+      <HubBar onScrollToTop={() => listRef.current?.scrollToTop({ animated: true })} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HubBar } from '../components/common/HubBar';
@@ -15,8 +16,9 @@ import { TimelineWeek } from '../components/timeline/TimelineWeek';
 import { useToday } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
 import { listMonthShards } from '../domain/moment/momentQueries';
+import { formatWeekGap, listOngoingMoments } from '../domain/moment/ongoingMoments';
 import { listOnThisDayMoments } from '../domain/moment/onThisDay';
-import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../domain/moment/timeline';
+import { listTimelineDays, listTimelineWeeks } from '../domain/moment/timeline';
 import { getWeekStart } from '../domain/time/calendar';
 import { useUpcomingEvents } from '../hooks/useEventSections';
 import { useJournal } from '../hooks/useJournal';
@@ -28,9 +30,11 @@ import type { CalendarDate } from '../types/time';
 export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNode {
   const journal = useJournal();
   const today = useToday();
-  const { weekStartsOn } = useLocale();
+  const locale = useLocale();
+  const { weekStartsOn } = locale;
   const upcomingEvents = useUpcomingEvents();
   const [, saveSettings] = useSettings();
+  const listRef = useRef<FlashListRef<CalendarDate>>(null);
   const hasMoments = listMonthShards(journal.months).length > 0;
   const weekStarts = listTimelineWeeks(journal.months, today, weekStartsOn);
 
@@ -43,7 +47,8 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
       <TimelineWeek
         weekStart={weekStart}
         days={listTimelineDays(journal, weekStart, today)}
-        emptyWeekCount={olderWeekStart ? countWeeksBetween(olderWeekStart, weekStart) : 0}
+        gapText={olderWeekStart && formatWeekGap(journal, olderWeekStart, weekStart, locale)}
+        listOngoingMoments={(date) => listOngoingMoments(journal, date)}
         onOpenDay={openDay}
       >
         {weekStart === getWeekStart(today, weekStartsOn) && (
@@ -69,6 +74,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
       {hasMoments ? (
         <View style={styles.body}>
           <ScreenList
+            ref={listRef}
             data={weekStarts}
             keyExtractor={(weekStart) => weekStart}
             renderItem={renderWeek}
@@ -83,11 +89,11 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
         </View>
       ) : (
         <ScrollContent>
-          {upcomingEvents.events.length > 0 && <EventSection {...upcomingEvents} />}
+          <EventSection {...upcomingEvents} />
           <EmptyTimeline onAddMoment={addMoment} onImportBackup={() => navigation.navigate('BackupImport')} />
         </ScrollContent>
       )}
-      <HubBar />
+      <HubBar onScrollToTop={() => listRef.current?.scrollToTop({ animated: true })} />
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ export type HubRouteName = 'Timeline' | 'People' | 'Reels' | 'Profile';
 export interface MomentEditParams {
   /** The moment to edit. A new moment has none. */
   momentId?: string;
+  /** Set when "Mark happened" has just created the moment `momentId`. */
+  isFromPlan?: boolean;
   /** Initial day of a new moment. */
   date?: CalendarDate;
   /** Initial person of a new moment. */
@@ -37,8 +39,8 @@ export type RouteParams = {
   PersonEdit: { personId?: string; name?: string };
   PersonMerge: { personId: string };
   PlanDetail: { planId: string };
-  /** `id` is the plan or reminder to edit. `personId` and `date` are initial values of a new one. */
-  PlanEdit: { kind: 'plan' | 'reminder'; id?: string; personId?: string; date?: CalendarDate };
+  /** `id` is the plan or reminder to edit. `title`, `personId` and `date` are initial values of a new one. */
+  PlanEdit: { kind: 'plan' | 'reminder'; id?: string; title?: string; personId?: string; date?: CalendarDate };
   ReelCreate: { scope?: Reel['scope']; scopeRef?: string };
   ReelDetail: { reelId: string };
   PosterCreate: { momentId: string } | { personId: string };

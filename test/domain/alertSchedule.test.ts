@@ -114,6 +114,12 @@ describe('birthdays and anniversaries', () => {
     expect(listFireTimes({ people, moments }, now)).toEqual([expectedTime, expectedTime]);
   });
 
+  it('adds the last initial when another person has the same first name', () => {
+    const alerts = buildAlerts({ people: [{ ...sam, birthday: '--02-01' }, buildPerson({ name: 'Sam Kim' })] });
+
+    expect(alerts).toMatchObject([{ title: 'Sam O.’s birthday' }]);
+  });
+
   it('states no age for a birthday without a year', () => {
     const alerts = buildAlerts({ people: [{ ...sam, birthday: '--02-29' }] });
 

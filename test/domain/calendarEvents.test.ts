@@ -17,9 +17,11 @@ const journal = buildJournal({
   reminders: [buildReminder({ title: 'Wedding day', date: '2020-01-15', repeatYearly: true, personId: 'sam' })],
 });
 
+const getTitle = (event) => formatEventTitle(event, []);
+
 describe('listUpcomingEvents', () => {
   it('lists unanswered plans, then upcoming plans, then the other events by date', () => {
-    expect(listUpcomingEvents(journal, NOW).map(formatEventTitle)).toEqual([
+    expect(listUpcomingEvents(journal, NOW).map(getTitle)).toEqual([
       'Climbing',
       'Ramen',
       'Sailing',
@@ -32,13 +34,13 @@ describe('listUpcomingEvents', () => {
   it('keeps only the plans of a person whose alerts are off', () => {
     const events = listUpcomingEvents({ ...journal, people: [{ ...sam, alertsEnabled: false }] }, NOW);
 
-    expect(events.map(formatEventTitle)).toEqual(['Climbing', 'Ramen', 'Sailing']);
+    expect(events.map(getTitle)).toEqual(['Climbing', 'Ramen', 'Sailing']);
   });
 
   it('lists nothing about an archived person', () => {
     const events = listUpcomingEvents({ ...journal, people: [{ ...sam, archivedAt: sam.createdAt }] }, NOW);
 
-    expect(events.map(formatEventTitle)).toEqual(['Climbing', 'Sailing']);
+    expect(events.map(getTitle)).toEqual(['Climbing', 'Sailing']);
   });
 
   it('lists birthdays up to 60 days ahead', () => {
@@ -71,13 +73,13 @@ describe('listEventsWithPerson', () => {
   it('lists the person’s plans, then their reminders', () => {
     const events = listEventsWithPerson(journal, 'sam', NOW);
 
-    expect(events.map(formatEventTitle)).toEqual(['Ramen', 'Wedding day']);
+    expect(events.map(getTitle)).toEqual(['Ramen', 'Wedding day']);
   });
 
   it('keeps the plans and reminders of an archived person', () => {
     const events = listEventsWithPerson({ ...journal, people: [{ ...sam, archivedAt: sam.createdAt }] }, 'sam', NOW);
 
-    expect(events.map(formatEventTitle)).toEqual(['Ramen', 'Wedding day']);
+    expect(events.map(getTitle)).toEqual(['Ramen', 'Wedding day']);
   });
 });
 
@@ -89,6 +91,6 @@ describe('listEventsOnDate', () => {
     ['a past birthday', '2026-01-10', ['Sam’s birthday']],
     ['no anniversary on the day of the first moment', '2025-01-20', []],
   ])('lists %s', (_description, date, expectedTitles) => {
-    expect(listEventsOnDate(journal, date, NOW).map(formatEventTitle)).toEqual(expectedTitles);
+    expect(listEventsOnDate(journal, date, NOW).map(getTitle)).toEqual(expectedTitles);
   });
 });

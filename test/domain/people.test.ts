@@ -49,6 +49,10 @@ it.each([
   [['Aunt May', 'Mia Chen'], 'Aunt May and Mia'],
   [['Sam', 'Mia', 'Ari'], 'Sam, Mia and Ari'],
   [['Sam', 'Mia', 'Ari', 'Dev'], 'Sam, Mia and 2 more'],
+  [['Sam Kim', 'Sam Ortiz'], 'Sam K. and Sam O.'],
+  [['Sam Kim', 'Sam King'], 'Sam Kim and Sam King'],
+  [['Sam', 'Sam Ortiz'], 'Sam and Sam O.'],
+  [['Sam', 'Sam (work)'], 'Sam and Sam (work)'],
 ])('formats %j as %s', (names, expectedText) => {
   expect(formatPeople(buildPeople(...names))).toBe(expectedText);
 });

@@ -1,4 +1,6 @@
+import { formatWeekGap, listOngoingMoments } from '../../src/domain/moment/ongoingMoments';
 import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../../src/domain/moment/timeline';
+import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildMoment } from '../support/builders';
 import { setTimeZone } from '../support/timeZone';
 
@@ -58,4 +60,33 @@ it('counts whole empty weeks across a daylight saving change', () => {
   setTimeZone('Europe/Madrid');
 
   expect(countWeeksBetween('2026-10-12', '2026-11-09')).toBe(3);
+});
+
+describe('a moment of several days', () => {
+  const trip = buildMoment({ type: 'trip', startAt: '2026-12-31T10:00:00Z', endAt: '2027-01-04T18:00:00Z' });
+  const journal = buildJournal({ moments: [trip] });
+
+  it.each([
+    ['2026-12-31', 0],
+    ['2027-01-01', 1],
+    ['2027-01-04', 1],
+    ['2027-01-05', 0],
+  ])('makes the ongoing moment count on %s equal %i', (date, expectedCount) => {
+    expect(listOngoingMoments(journal, date)).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['2027-01-10', 'Trip until Jan 4'],
+    ['2027-01-24', 'Trip until Jan 4 · 2 quiet weeks'],
+  ])('describes the gap before the week of %s as "%s"', (laterWeekStart, expectedText) => {
+    const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: SUNDAY, uses24HourClock: false }, 2027);
+
+    expect(formatWeekGap(journal, '2026-12-27', laterWeekStart, formatter)).toBe(expectedText);
+  });
+});
+
+it('does not continue a late evening on the next day', () => {
+  const dinner = buildMoment({ startAt: '2027-01-08T20:00:00Z', endAt: '2027-01-09T01:30:00Z' });
+
+  expect(listOngoingMoments(buildJournal({ moments: [dinner] }), '2027-01-09')).toEqual([]);
 });

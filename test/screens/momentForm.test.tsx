@@ -42,6 +42,34 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: 'Today, Coffee with Sam' })).toBeOnTheScreen();
   });
 
+  it('names the day of a back-dated moment', async () => {
+    await openDinnerForm();
+    await pickDateOrTime(/^Start date/, '2026-06-01');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Saved to Mon, Jun 1, 2026')).toBeOnTheScreen();
+  });
+
+  it('opens the saved moment from the toast', async () => {
+    await openDinnerForm();
+    await pressButton('Save');
+
+    await pressButton('View');
+
+    expect(screen.getByRole('heading', { name: 'Dinner' })).toBeOnTheScreen();
+  });
+
+  it('removes the toast after 5 seconds', async () => {
+    await openDinnerForm();
+    await pressButton('Save');
+    const toastText = screen.getByText('Saved to today');
+
+    await advanceTime(5000);
+
+    expect(toastText).not.toBeOnTheScreen();
+  });
+
   it('asks for a type', async () => {
     await launchApp();
     await pressButton('Log your first');
@@ -152,6 +180,18 @@ describe('photos', () => {
     await pressButton('Save');
 
     expect(await readStoredMoments(device)).toMatchObject([{ startAt: '2027-01-03T19:30:00Z' }]);
+  });
+
+  it('stores the chosen cover photo first', async () => {
+    const device = await launchApp({ moments: [buildMoment({ photoIds: ['soup', 'fish', 'cake'] })] });
+    await pressButton('Friday, January 8, Dinner');
+    await pressButton(/^Dinner/);
+    await pressButton('Edit');
+
+    await pressButton('Make photo 3 the cover');
+    await pressButton('Save');
+
+    expect(await readStoredMoments(device)).toMatchObject([{ photoIds: ['cake', 'soup', 'fish'] }]);
   });
 
   it('stops at 20 photos', async () => {

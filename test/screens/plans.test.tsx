@@ -30,6 +30,43 @@ describe('plan form', () => {
     expect(screen.getByRole('button', { name: /^Ramen, Tue, Jan 12 · 7:00\sPM$/ })).toBeVisible();
   });
 
+  it('opens from an empty journal', async () => {
+    await launchApp();
+
+    await pressButton('Plan hangout');
+
+    expect(screen.getByRole('heading', { name: 'Plan hangout' })).toBeVisible();
+  });
+
+  it('opens from a future Day that already has a moment', async () => {
+    await launchApp({ moments: [buildMoment({ startAt: '2027-01-20T12:00:00Z' })] });
+    await pickDateOrTime('Jump to a day', '2027-01-20');
+
+    await pressButton('Plan hangout');
+
+    expect(screen.getByRole('button', { name: 'Date, Wed, Jan 20' })).toBeVisible();
+  });
+
+  it('opens the saved plan from the toast', async () => {
+    await openNewPlanForm();
+    await enterText('Title', 'Ramen');
+    await pressButton('Save');
+
+    await pressButton('View');
+
+    expect(screen.getByRole('heading', { name: 'Ramen' })).toBeVisible();
+  });
+
+  it('needs no typing for a person who is due', async () => {
+    const device = await launchApp({ people: [buildPerson({ meetupIntervalDays: 7 })] });
+    await pressControl('tab', 'People');
+
+    await pressButton('Plan hangout with Sam');
+    await pressButton('Save');
+
+    expect((await readStoredJournal(device)).plans).toMatchObject([{ title: 'Catch up with Sam' }]);
+  });
+
   it('requires a title', async () => {
     await openNewPlanForm();
 
@@ -154,6 +191,23 @@ describe('plan detail', () => {
 
     await pressButton('Reschedule');
     await pressButton('Save');
+
+    expect((await readStoredJournal(device)).plans).toMatchObject([{ state: 'scheduled' }]);
+  });
+
+  it('says that "Mark happened" has already saved the moment', async () => {
+    await openPlan(pastPlan);
+
+    await pressButton('Mark happened');
+
+    expect(screen.getByText('Saved as a moment')).toBeVisible();
+  });
+
+  it('keeps an upcoming plan when "Mark happened" is not confirmed', async () => {
+    const device = await openPlan();
+    device.dialogs.isConfirmed = false;
+
+    await pressButton('Mark happened');
 
     expect((await readStoredJournal(device)).plans).toMatchObject([{ state: 'scheduled' }]);
   });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
 
 import { generateJournal } from '../../dev/journals/generateJournal';
 import { buildMoment, buildPerson } from '../support/builders';
@@ -124,6 +125,33 @@ describe('Day', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Previous week', 'Saturday, Jan 2'],
+    ['Next week', 'Saturday, Jan 16'],
+  ])('moves with "%s" to %s', async (buttonName, expectedTitle) => {
+    await launchApp(content);
+    await pressButton('Today, no moments');
+
+    await pressButton(buttonName);
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it('leads from a later day of a trip to the trip', async () => {
+    const trip = buildMoment({
+      type: 'trip',
+      startAt: '2027-01-04T09:00:00Z',
+      endAt: '2027-01-06T18:00:00Z',
+      note: 'Trams',
+    });
+    await launchApp({ moments: [trip] });
+
+    await pressButton('Tuesday, January 5, Trip · Day 2 of 3');
+    await pressButton('Trip, Day 2 of 3');
+
+    expect(screen.getByText('Trams')).toBeOnTheScreen();
+  });
+
   it('starts a new moment on its own date', async () => {
     await launchApp(content);
     await pickDateOrTime('Jump to a day', '2026-06-01');
@@ -175,6 +203,17 @@ describe('Moment Detail', () => {
     expect(screen.getByText('A quiet day')).toBeOnTheScreen();
   });
 
+  it('leaves no screen of a deleted moment in the back stack', async () => {
+    await openDinnerDetail();
+    await pressButton('Sam');
+    await pressButton(/^Dinner with Sam/);
+
+    await pressButton('Delete');
+    await pressButton('Back');
+
+    expect(screen.getByText('A quiet day')).toBeOnTheScreen();
+  });
+
   it('returns to the day after a deletion from the changed form', async () => {
     await openDinnerDetail();
     await pressButton('Edit');
@@ -186,6 +225,19 @@ describe('Moment Detail', () => {
   });
 });
 
+it.each(['Timeline', 'People', 'Profile'])(
+  'scrolls %s to the top when its selected hub button is pressed',
+  async (tabName) => {
+    await launchApp(content);
+    await pressControl('tab', tabName);
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await pressControl('tab', tabName);
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  },
+);
+
 it('applies the chosen appearance again after a relaunch', async () => {
   const device = await launchApp();
   await pressControl('tab', 'Profile');
@@ -195,4 +247,19 @@ it('applies the chosen appearance again after a relaunch', async () => {
   await relaunchApp(device);
 
   expect(device.system.appearance).toBe('dark');
+});
+
+it('recovers from a render error with "Try again"', async () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const device = await createTestDependencies(content);
+  const getUri = jest.spyOn(device.files, 'getUri').mockImplementation(() => {
+    throw new Error('getUri failed');
+  });
+  await launchAppOn(device);
+  getUri.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Timeline' })).toBeOnTheScreen();
 });

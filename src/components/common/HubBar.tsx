@@ -19,8 +19,13 @@ const HUB_BUTTONS: { routeName: HubRouteName; icon: IconName; selectedIcon: Icon
   { routeName: 'Profile', icon: 'person-circle-outline', selectedIcon: 'person-circle' },
 ];
 
+interface HubBarProps {
+  /** Called when the selected button is pressed. */
+  onScrollToTop: () => void;
+}
+
 /** The four bottom buttons. Each one replaces the root screen. */
-export function HubBar(): ReactNode {
+export function HubBar({ onScrollToTop }: HubBarProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation<Navigation>();
@@ -37,7 +42,7 @@ export function HubBar(): ReactNode {
             role="tab"
             label={routeName}
             aria-selected={isSelected}
-            onPress={() => !isSelected && navigation.replace(routeName)}
+            onPress={isSelected ? onScrollToTop : () => navigation.replace(routeName)}
             style={styles.button}
           >
             <View style={[styles.indicator, { backgroundColor: isSelected ? colors.accentTint : colors.surface }]}>

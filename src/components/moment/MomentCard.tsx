@@ -6,6 +6,7 @@ import { formatMomentTitle, MOOD_LABELS } from '../../domain/moment/momentWordin
 import { getClockTime } from '../../domain/time/timestamps';
 import { joinDetails } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import type { MomentDetails } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -22,6 +23,7 @@ interface MomentCardProps {
 
 export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
   const locale = useLocale();
+  const isLargeText = useIsLargeText();
   const { moment, photos, film } = details;
   const title = formatMomentTitle(details);
   const timeAndPlace = joinDetails(locale.formatTime(getClockTime(moment.startAt)), moment.placeName);
@@ -32,7 +34,7 @@ export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
         <PhotoCollage photos={photos} />
         <View style={styles.content}>
           <View style={styles.headline}>
-            <MomentTypeBadge type={moment.type} size={40} />
+            {!isLargeText && <MomentTypeBadge type={moment.type} size={40} />}
             <View style={styles.texts}>
               <AppText variant="bodyStrong">{title}</AppText>
               <AppText variant="label" color="textMuted" numberOfLines={2}>

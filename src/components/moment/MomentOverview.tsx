@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatMomentPeriod, formatMomentTitle, MOOD_LABELS } from '../../domain/moment/momentWording';
-import { formatCount, getShortName } from '../../domain/wording';
+import { formatCount, getDistinctName } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
+import type { Person } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -22,20 +24,22 @@ import { PhotoGrid } from './PhotoGrid';
 
 interface MomentOverviewProps {
   details: MomentDetails;
+  allPeople: readonly Person[];
   onOpenPerson: (personId: string) => void;
   onOpenPhoto: (photoIndex: number) => void;
 }
 
 /** Every field of a moment. */
-export function MomentOverview({ details, onOpenPerson, onOpenPhoto }: MomentOverviewProps): ReactNode {
+export function MomentOverview({ details, allPeople, onOpenPerson, onOpenPhoto }: MomentOverviewProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
+  const isLargeText = useIsLargeText();
   const { moment, people, photos, film } = details;
   const { mood, placeName, note } = moment;
   return (
     <View style={styles.overview}>
       <View style={styles.headline}>
-        <MomentTypeBadge type={moment.type} size={48} />
+        {!isLargeText && <MomentTypeBadge type={moment.type} size={48} />}
         <View style={styles.fill}>
           <AppText role="heading" variant="heading">
             {formatMomentTitle(details)}
@@ -49,7 +53,7 @@ export function MomentOverview({ details, onOpenPerson, onOpenPhoto }: MomentOve
         {people.map((person) => (
           <Chip
             key={person.id}
-            label={getShortName(person)}
+            label={getDistinctName(person, allPeople)}
             spokenLabel={person.name}
             leading={<Avatar person={person} size={24} />}
             onPress={() => onOpenPerson(person.id)}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatMeetupInterval } from '../../domain/person/personWording';
-import { getShortName } from '../../domain/wording';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { useScaledWidth } from '../../theme/textSize';
 import type { Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
@@ -15,21 +15,21 @@ const MIN_WIDTH_FOR_ONE_ROW = 280;
 
 interface OverdueCardProps {
   person: Person;
+  displayName: string;
   onOpen: () => void;
   onPlan: () => void;
 }
 
-export function OverdueCard({ person, onOpen, onPlan }: OverdueCardProps): ReactNode {
+export function OverdueCard({ person, displayName, onOpen, onPlan }: OverdueCardProps): ReactNode {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const isOneRow = useScaledWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   const { meetupIntervalDays } = person;
   return (
     <View style={[styles.card, isOneRow ? styles.oneRow : styles.stacked, { backgroundColor: colors.accentTint }]}>
       <View style={isOneRow && styles.fill}>
         <ListRow
-          title={`Time to see ${getShortName(person)}?`}
-          subtitle={meetupIntervalDays ? `You aim for ${formatMeetupInterval(meetupIntervalDays)}` : undefined}
+          title={`Time to see ${displayName}?`}
+          subtitle={meetupIntervalDays ? `You like to meet ${formatMeetupInterval(meetupIntervalDays)}` : undefined}
           leading={
             <View style={[styles.avatarRing, { backgroundColor: colors.surface }]}>
               <Avatar person={person} size={40} />

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { findByIds } from '../../domain/records';
+import { getDistinctName } from '../../domain/wording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import { Icon } from '../common/Icon';
@@ -50,6 +51,7 @@ export function PeopleField({ title, selection }: PeopleFieldProps): ReactNode {
           <View key={person.id} style={columnStyle}>
             <PersonToggle
               person={person}
+              caption={getDistinctName(person, people)}
               isSelected={selectedIds.includes(person.id)}
               onPress={() => togglePerson(person.id)}
             />

@@ -1,15 +1,17 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
 import { filterPeople, isArchived } from '../../domain/person/people';
+import { getDistinctName } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';
 import { Button } from '../common/Button';
 import { CardSegment } from '../common/CardSegment';
 import { CompactEmptyState } from '../common/CompactEmptyState';
+import { FormScrollView } from '../common/FormScrollView';
 import { ScreenList } from '../common/ScreenList';
 import { SearchField } from '../common/SearchField';
 import { OverdueCard } from './OverdueCard';
@@ -17,19 +19,27 @@ import { PeopleFilterChips, type PeopleFilter } from './PeopleFilterChips';
 import { PersonRow } from './PersonRow';
 
 interface PeopleListProps {
+  listRef: RefObject<FlashListRef<Person> | null>;
   /** Sorted by name, archived people included. */
   people: readonly Person[];
   /** Most overdue first. */
   overduePeople: readonly Person[];
   months: MonthShards;
   onOpen: (personId: string) => void;
-  onPlan: (personId: string) => void;
+  onPlan: (person: Person) => void;
   onAdd: (name: string) => void;
 }
 
 /** A search covers every person, whichever filter is selected. */
-export function PeopleList({ people, overduePeople, months, onOpen, onPlan, onAdd }: PeopleListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Person>>(null);
+export function PeopleList({
+  listRef,
+  people,
+  overduePeople,
+  months,
+  onOpen,
+  onPlan,
+  onAdd,
+}: PeopleListProps): ReactNode {
   const [query, setQuery] = useState('');
   const [selectedFilter, setSelectedFilter] = useState<PeopleFilter>('active');
   const groups = {
@@ -51,7 +61,14 @@ export function PeopleList({ people, overduePeople, months, onOpen, onPlan, onAd
   }
 
   function renderOverdueCard(person: Person): ReactElement {
-    return <OverdueCard person={person} onOpen={() => onOpen(person.id)} onPlan={() => onPlan(person.id)} />;
+    return (
+      <OverdueCard
+        person={person}
+        displayName={getDistinctName(person, people)}
+        onOpen={() => onOpen(person.id)}
+        onPlan={() => onPlan(person)}
+      />
+    );
   }
 
   function renderPerson({ item: person, index }: { item: Person; index: number }): ReactElement {
@@ -78,6 +95,7 @@ export function PeopleList({ people, overduePeople, months, onOpen, onPlan, onAd
         data={listedPeople}
         keyExtractor={(person) => person.id}
         keyboardDismissMode="on-drag"
+        renderScrollComponent={FormScrollView}
         renderItem={renderPerson}
         ListHeaderComponent={
           <View>

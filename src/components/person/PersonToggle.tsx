@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { getShortName } from '../../domain/wording';
 import { RADIUS } from '../../theme/layout';
+import { ZOOM_IN } from '../../theme/motion';
 import type { Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
@@ -11,25 +12,20 @@ import { ROUND_OPTION_SIZE, RoundOption } from '../common/RoundOption';
 
 interface PersonToggleProps {
   person: Person;
+  caption: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function PersonToggle({ person, isSelected, onPress }: PersonToggleProps): ReactNode {
+export function PersonToggle({ person, caption, isSelected, onPress }: PersonToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <RoundOption
-      role="checkbox"
-      label={person.name}
-      caption={getShortName(person)}
-      isSelected={isSelected}
-      onPress={onPress}
-    >
+    <RoundOption role="checkbox" label={person.name} caption={caption} isSelected={isSelected} onPress={onPress}>
       <Avatar person={person} size={ROUND_OPTION_SIZE} />
       {isSelected && (
-        <View style={[styles.checkmark, { backgroundColor: colors.accent }]}>
+        <Animated.View entering={ZOOM_IN} style={[styles.checkmark, { backgroundColor: colors.accent }]}>
           <Icon name="checkmark" size={13} color={colors.onAccent} />
-        </View>
+        </Animated.View>
       )}
     </RoundOption>
   );

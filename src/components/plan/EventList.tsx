@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { getEventSourceId, listEventPeople } from '../../domain/plan/calendarEvents';
+import { getEventSourceId } from '../../domain/plan/calendarEvents';
 import type { CalendarEvent } from '../../types/calendarEvent';
 import type { Person } from '../../types/entities';
 import { Button } from '../common/Button';
@@ -35,7 +35,7 @@ export function EventList({ events, people, isDateHidden, onOpenEvent }: EventLi
         <EventRow
           key={`${event.kind}:${getEventSourceId(event)}`}
           event={event}
-          people={listEventPeople(people, event)}
+          allPeople={people}
           isDateHidden={isDateHidden}
           onPress={() => onOpenEvent(event)}
         />

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { listEventPeople } from '../../domain/plan/calendarEvents';
 import { formatEventDate, formatEventDetail, formatEventTitle } from '../../domain/plan/eventWording';
 import { getPlanStatus } from '../../domain/plan/plans';
 import { formatPeople, joinDetails } from '../../domain/wording';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
+import { useIsLargeText, useScaledWidth } from '../../theme/textSize';
 import type { CalendarEvent } from '../../types/calendarEvent';
 import type { Person } from '../../types/entities';
 import { AppText } from '../common/AppText';
@@ -28,30 +30,32 @@ const EVENT_ICONS: Record<CalendarEvent['kind'], IconName> = {
 
 interface EventRowProps {
   event: CalendarEvent;
-  /** The people in `event`. */
-  people: readonly Person[];
+  allPeople: readonly Person[];
   isDateHidden?: boolean;
   onPress: () => void;
 }
 
-export function EventRow({ event, people, isDateHidden, onPress }: EventRowProps): ReactNode {
+export function EventRow({ event, allPeople, isDateHidden, onPress }: EventRowProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const scaledWidth = useScaledWidth();
   const isUnanswered = event.kind === 'plan' && getPlanStatus(event.plan, now) === 'unanswered';
-  const title = formatEventTitle(event);
+  const people = listEventPeople(allPeople, event);
+  const title = formatEventTitle(event, allPeople);
   const dateText = isDateHidden ? undefined : formatEventDate(event.date, locale, now);
   const detail = formatEventDetail(event, locale);
   const subtitle = isUnanswered ? joinDetails(dateText ?? detail, 'Did this happen?') : joinDetails(dateText, detail);
   const spokenPeople = event.kind === 'plan' && people.length > 0 && `with ${formatPeople(people)}`;
+  const badge = isUnanswered ? (
+    <IconBadge icon="help" colorPair={{ foreground: colors.onAccent, tint: colors.accent }} />
+  ) : (
+    <IconBadge icon={EVENT_ICONS[event.kind]} />
+  );
   return (
     <Touchable label={[title, subtitle, spokenPeople].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
-      {isUnanswered ? (
-        <IconBadge icon="help" colorPair={{ foreground: colors.onAccent, tint: colors.accent }} />
-      ) : (
-        <IconBadge icon={EVENT_ICONS[event.kind]} />
-      )}
+      {!isLargeText && badge}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
@@ -62,7 +66,7 @@ export function EventRow({ event, people, isDateHidden, onPress }: EventRowProps
           </AppText>
         )}
       </View>
-      {people.length > 0 && width / fontScale >= MIN_WIDTH_FOR_AVATARS && <AvatarStack people={people} />}
+      {people.length > 0 && scaledWidth >= MIN_WIDTH_FOR_AVATARS && <AvatarStack people={people} />}
     </Touchable>
   );
 }

@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 
-export function EmptyWeeksLine({ weekCount }: { weekCount: number }): ReactNode {
+export function EmptyWeeksLine({ text }: { text: string }): ReactNode {
   const { colors } = useTheme();
   const rule = <View style={[styles.rule, { backgroundColor: colors.border }]} />;
   return (
     <View style={styles.line}>
       {rule}
-      <AppText variant="label" color="textMuted">
-        {formatCount(weekCount, 'quiet week')}
+      <AppText variant="label" color="textMuted" isCentered style={styles.text}>
+        {text}
       </AppText>
       {rule}
     </View>
@@ -22,5 +21,6 @@ export function EmptyWeeksLine({ weekCount }: { weekCount: number }): ReactNode 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  text: { flexShrink: 1 },
   rule: { flex: 1, height: 1 },
 });

@@ -3,38 +3,48 @@ import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
-import { formatDaySummary, formatMomentTitle } from '../../domain/moment/momentWording';
+import { formatDaySummary, formatMomentDayNumber, formatMomentTitle } from '../../domain/moment/momentWording';
 import type { TimelineDay } from '../../domain/moment/timeline';
 import { getDayOfMonth } from '../../domain/time/calendar';
+import { joinDetails } from '../../domain/wording';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import type { MomentDetails } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { DatedRow } from '../moment/DatedRow';
 
 interface TimelineDayRowProps {
   day: TimelineDay;
+  /** A moment that started earlier and continues on this day. Shown when the day has none of its own. */
+  ongoingMoment: MomentDetails | undefined;
   onPress: () => void;
 }
 
-export function TimelineDayRow({ day: { date, moments }, onPress }: TimelineDayRowProps): ReactNode {
+export function TimelineDayRow({ day: { date, moments }, ongoingMoment, onPress }: TimelineDayRowProps): ReactNode {
   const locale = useLocale();
   const isToday = date === useToday();
   const dateCaption = isToday ? 'Today' : locale.formatDateWithoutYear(date, 'weekday');
   const spokenDate = isToday ? 'Today' : locale.formatDate(date, 'long');
 
   if (moments.length === 0) {
+    const ongoingText =
+      ongoingMoment && joinDetails(formatMomentTitle(ongoingMoment), formatMomentDayNumber(ongoingMoment.moment, date));
     return (
       <Touchable
-        label={`${spokenDate}, no moments`}
+        label={`${spokenDate}, ${ongoingText ?? 'no moments'}`}
         onPress={onPress}
         style={[styles.emptyRow, isToday && styles.today]}
       >
-        <AppText variant={isToday ? 'captionStrong' : 'caption'} color={isToday ? 'accent' : 'textMuted'}>
+        <AppText
+          variant={isToday ? 'captionStrong' : 'caption'}
+          color={isToday ? 'accent' : 'textMuted'}
+          style={styles.date}
+        >
           {isToday ? dateCaption : `${dateCaption} ${getDayOfMonth(date)}`}
         </AppText>
-        {isToday && (
+        {(isToday || ongoingText !== undefined) && (
           <AppText variant="caption" color="textMuted">
-            Nothing logged yet
+            {ongoingText ?? 'Nothing logged yet'}
           </AppText>
         )}
       </Touchable>
@@ -63,5 +73,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingLeft: 2,
   },
+  date: { minWidth: 42 },
   today: { minHeight: MIN_TOUCH_SIZE },
 });

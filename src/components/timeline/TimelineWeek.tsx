@@ -7,6 +7,7 @@ import type { TimelineDay } from '../../domain/moment/timeline';
 import { addCalendarDays, DAYS_PER_WEEK, getYear } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
+import type { MomentDetails } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
 import { AppText } from '../common/AppText';
 import { ListHeading } from '../common/ListHeading';
@@ -17,14 +18,16 @@ import { TimelineDayRow } from './TimelineDayRow';
 interface TimelineWeekProps {
   weekStart: CalendarDate;
   days: readonly TimelineDay[];
-  /** The number of weeks without moments between this week and the next older one in the list. */
-  emptyWeekCount: number;
+  /** Describes the weeks without moments between this week and the next older one in the list. */
+  gapText: string | undefined;
+  listOngoingMoments: (date: CalendarDate) => MomentDetails[];
   onOpenDay: (date: CalendarDate) => void;
   /** Shown directly below the days. */
   children?: ReactNode;
 }
 
-export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay, children }: TimelineWeekProps): ReactNode {
+export function TimelineWeek(props: TimelineWeekProps): ReactNode {
+  const { weekStart, days, gapText, listOngoingMoments, onOpenDay, children } = props;
   const locale = useLocale();
   const today = useToday();
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
@@ -47,11 +50,16 @@ export function TimelineWeek({ weekStart, days, emptyWeekCount, onOpenDay, child
       <RowGroup>
         {days.map((day, dayIndex) => (
           // The index is the key so that the list can recycle the rows for another week.
-          <TimelineDayRow key={dayIndex} day={day} onPress={() => onOpenDay(day.date)} />
+          <TimelineDayRow
+            key={dayIndex}
+            day={day}
+            ongoingMoment={listOngoingMoments(day.date)[0]}
+            onPress={() => onOpenDay(day.date)}
+          />
         ))}
       </RowGroup>
       {children}
-      {emptyWeekCount > 0 && <EmptyWeeksLine weekCount={emptyWeekCount} />}
+      {gapText !== undefined && <EmptyWeeksLine text={gapText} />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { Moment, MomentType, Mood } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
+import type { CalendarDate } from '../../types/time';
+import { countDaysBetween } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate, getClockTime } from '../time/timestamps';
 import { formatCount, formatPeople, joinDetails } from '../wording';
@@ -44,6 +46,12 @@ export function formatDaySummary(moments: readonly MomentDetails[]): { title: st
     subtitle:
       firstMoment && moments.length === 1 ? formatMomentSummary(firstMoment) : formatCount(moments.length, 'moment'),
   };
+}
+
+/** Returns "Day 2 of 4" for a `date` within a moment of several days. */
+export function formatMomentDayNumber({ startAt, endAt = startAt }: Moment, date: CalendarDate): string {
+  const getDayNumber = (dayDate: CalendarDate): number => countDaysBetween(getCalendarDate(startAt), dayDate) + 1;
+  return `Day ${getDayNumber(date)} of ${getDayNumber(getCalendarDate(endAt))}`;
 }
 
 /** Returns "Saturday, January 9 · 7:30 PM – 10:00 PM". An end on another day includes its date. */

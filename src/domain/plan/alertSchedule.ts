@@ -7,7 +7,7 @@ import { isArchived } from '../person/people';
 import { findById, findByIds } from '../records';
 import { addCalendarDays, toCalendarDate } from '../time/calendar';
 import { toLocalInstant } from '../time/timestamps';
-import { formatCount, formatPeople, getShortName, joinDetails } from '../wording';
+import { formatCount, formatPeople, getDistinctName, getShortName, joinDetails } from '../wording';
 import { getPlanAlertTime, getReminderAlertTime } from './alertTimes';
 import { compareByDate, isReminderMuted } from './calendarEvents';
 import { formatEventTitle } from './eventWording';
@@ -34,7 +34,9 @@ export function buildAlertSchedule(journal: Journal, now: Date): ScheduledAlert[
     ...(settings.meetupAlerts ? listScheduledPlans(plans).map((plan) => buildPlanAlert(people, plan, now)) : []),
     ...(settings.meetupAlerts ? people.map((person) => buildOverdueAlert(journal, person, now)) : []),
     ...reminders.map((reminder) => buildReminderAlert(people, reminder, now)),
-    ...(settings.anniversaryAlerts ? listNearestPersonEvents(journal, now).map(buildPersonEventAlert) : []),
+    ...(settings.anniversaryAlerts
+      ? listNearestPersonEvents(journal, now).map((event) => buildPersonEventAlert(people, event))
+      : []),
   ]
     .filter((alert) => alert !== undefined)
     .sort((first, second) => first.fireAtMs - second.fireAtMs)
@@ -75,7 +77,7 @@ function buildReminderAlert(people: readonly Person[], reminder: Reminder, now: 
   return buildAlert(`reminder:${reminder.id}`, fireTime, {
     category: 'reminder',
     title: reminder.title,
-    body: joinDetails(REMINDER_LEAD_TEXTS[reminder.alertOffsetMin], person && getShortName(person)),
+    body: joinDetails(REMINDER_LEAD_TEXTS[reminder.alertOffsetMin], person && getDistinctName(person, people)),
     target: { kind: 'reminder', id: reminder.id },
   });
 }
@@ -89,7 +91,7 @@ function buildOverdueAlert(journal: Journal, person: Person, now: Date): Schedul
   }
   return buildAlert(`overdue:${person.id}`, fireTime, {
     category: 'meetup',
-    title: `Time to see ${getShortName(person)}?`,
+    title: `Time to see ${getDistinctName(person, journal.people)}?`,
     body: 'It’s been a while. Plan something together.',
     target: { kind: 'person', id: person.id },
   });
@@ -105,10 +107,10 @@ function listNearestPersonEvents(journal: Journal, now: Date): PersonEvent[] {
     .slice(0, MAX_PENDING_ALERT_COUNT);
 }
 
-function buildPersonEventAlert(event: PersonEvent): ScheduledAlert {
+function buildPersonEventAlert(people: readonly Person[], event: PersonEvent): ScheduledAlert {
   return buildAlert(`${event.kind}:${event.person.id}`, toLocalInstant(event.date, ALL_DAY_ALERT_TIME), {
     category: 'anniversary',
-    title: formatEventTitle(event),
+    title: formatEventTitle(event, people),
     body: formatPersonEventBody(event),
     target: { kind: 'person', id: event.person.id },
   });

@@ -1,10 +1,10 @@
 import type { CalendarEvent } from '../../types/calendarEvent';
-import type { AlertOffsetMin } from '../../types/entities';
+import type { AlertOffsetMin, Person } from '../../types/entities';
 import type { CalendarDate } from '../../types/time';
 import { countDaysBetween, toCalendarDate } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getClockTime } from '../time/timestamps';
-import { formatCount, getShortName, joinDetails } from '../wording';
+import { formatCount, getDistinctName, joinDetails } from '../wording';
 
 export const ALERT_OFFSET_LABELS: Record<AlertOffsetMin, string> = {
   0: 'On time',
@@ -14,16 +14,16 @@ export const ALERT_OFFSET_LABELS: Record<AlertOffsetMin, string> = {
 
 const NEAR_DAY_LABELS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export function formatEventTitle(event: CalendarEvent): string {
+export function formatEventTitle(event: CalendarEvent, allPeople: readonly Person[]): string {
   switch (event.kind) {
     case 'plan':
       return event.plan.title;
     case 'reminder':
       return event.reminder.title;
     case 'birthday':
-      return `${getShortName(event.person)}’s birthday`;
+      return `${getDistinctName(event.person, allPeople)}’s birthday`;
     case 'anniversary':
-      return `Anniversary with ${getShortName(event.person)}`;
+      return `Anniversary with ${getDistinctName(event.person, allPeople)}`;
   }
 }
 
