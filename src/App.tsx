@@ -62,7 +62,8 @@ function AppContent(): ReactNode {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <AppLockGate>
+      {/* The key resets the gate after a recovery, so that a locked journal starts locked, as it does at launch. */}
+      <AppLockGate key={status === 'ready' ? 'journal' : 'recovery'}>
         <ErrorBoundary>{status === 'ready' ? <AppNavigator /> : <RecoveryScreen />}</ErrorBoundary>
       </AppLockGate>
     </>

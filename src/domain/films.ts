@@ -1,5 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../constants/limits';
 import type { Film } from '../types/entities';
+import type { Journal, MonthShard } from '../types/journal';
+import { memoizeByReference } from './memoize';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -16,4 +18,13 @@ export function truncateFilmTitle(title: string): string {
 /** Ignores films with a year or a poster, because a typed `title` may mean another film of that name. */
 export function findTypedFilm(films: readonly Film[], title: string): Film | undefined {
   return films.find((film) => film.title === title && film.year === undefined && film.posterLocalUri === undefined);
+}
+
+const listFilmIds = memoizeByReference((month: MonthShard) => month.moments.flatMap((moment) => moment.filmId ?? []));
+
+/** Returns `journal` itself when a moment refers to every film. */
+export function removeUnusedFilms(journal: Journal): Journal {
+  const usedFilmIds = new Set(Object.values(journal.months).flatMap((month) => listFilmIds(month)));
+  const films = journal.films.filter((film) => usedFilmIds.has(film.id));
+  return films.length === journal.films.length ? journal : { ...journal, films };
 }

@@ -9,6 +9,7 @@ import {
   hasRecords,
   type JournalCounts,
 } from '../domain/backup/journalCounts';
+import { confirmJournalReplacement } from '../services/appLock';
 import { importBackup } from '../services/backup/importBackup';
 import {
   deletePickedArchive,
@@ -56,7 +57,7 @@ export function useBackupImport(): BackupImport {
   });
 
   const [confirmImport] = useAsyncAction('Couldn’t import this file', async (selectedBackup: InspectedBackup) => {
-    if (isReplacing && !(await dependencies.dialogs.requestConfirmation(REPLACE_CONFIRMATION))) {
+    if (isReplacing && !(await confirmJournalReplacement(dependencies, REPLACE_CONFIRMATION))) {
       return;
     }
     await runTask(async (options) => {

@@ -25,7 +25,11 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): ()
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isExitAllowedRef.current) {
       navigation.dispatch(data.action);
-    } else if (await confirmDiscard()) {
+      return;
+    }
+    const isConfirmed = await confirmDiscard();
+    // A running save can close the form while the dialog is open. The action would then close the screen beneath.
+    if (isConfirmed && !isExitAllowedRef.current) {
       onDiscard?.();
       navigation.dispatch(data.action);
     }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { cleanUpFiles } from '../services/backup/cleanUp';
+import { cleanUpFiles, deleteExpiredExport } from '../services/backup/cleanUp';
 import { refreshSnapshot } from '../services/backup/snapshot';
 import { useAppStateChange } from './useAppStateChange';
 
@@ -9,8 +9,8 @@ import { useAppStateChange } from './useAppStateChange';
 const CLEAN_UP_DELAY_MS = 5000;
 
 /**
- * Cleans up shortly after launch, and refreshes the snapshot when the app goes to the background.
- * Neither failure is reported: the journal is unaffected, and the next run starts over.
+ * Cleans up shortly after launch. Refreshes the snapshot and deletes an expired export on entering the background.
+ * No failure is reported: the journal is unaffected, and the next run starts over.
  */
 export function useJournalMaintenance(): void {
   const dependencies = useDependencies();
@@ -23,7 +23,7 @@ export function useJournalMaintenance(): void {
 
   useAppStateChange((status) => {
     if (status === 'background') {
-      void Promise.allSettled([refreshSnapshot(dependencies)]);
+      void Promise.allSettled([refreshSnapshot(dependencies), deleteExpiredExport(dependencies, new Date())]);
     }
   });
 }

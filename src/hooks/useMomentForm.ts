@@ -10,10 +10,12 @@ import { playSuccessHaptic } from '../theme/haptics';
 import type { MomentDraft } from '../types/momentDraft';
 import type { ScreenProps } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
 import { useJournal } from './useJournal';
 import { useMomentDeletion } from './useMomentDeletion';
+import { useSaveToasts } from './useSaveToasts';
 
 interface MomentForm {
   formik: FormikProps<MomentDraft>;
@@ -27,6 +29,8 @@ interface MomentForm {
 export function useMomentForm({ navigation, route: { params } }: ScreenProps<'MomentEdit'>): MomentForm {
   const dependencies = useDependencies();
   const { months } = useJournal();
+  const closeScreen = useCloseScreen();
+  const { showMomentToast } = useSaveToasts();
   const { restoredDraft, selectedFilmId } = params;
   const [momentId] = useState(() => restoredDraft?.momentId ?? params.momentId ?? dependencies.system.createId());
   const [savedMoment] = useState(() => findMoment(months, momentId));
@@ -49,8 +53,11 @@ export function useMomentForm({ navigation, route: { params } }: ScreenProps<'Mo
   const [submitDraft, isSaving] = useAsyncAction('Couldn’t save this moment', async (validDraft: MomentDraft) => {
     await saveMoment(dependencies, validDraft);
     playSuccessHaptic();
+    if (!savedMoment) {
+      showMomentToast(validDraft);
+    }
     allowExit();
-    navigation.goBack();
+    closeScreen();
   });
   const requestDeletion = useMomentDeletion(momentId, () => {
     allowExit();

@@ -16,9 +16,11 @@ import { playSuccessHaptic } from '../theme/haptics';
 import type { Person } from '../types/entities';
 import type { ScreenProps } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useJournal } from './useJournal';
 import { usePersonDeletion } from './usePersonRemoval';
+import { useSaveToasts } from './useSaveToasts';
 
 interface PersonForm {
   draft: PersonDraft;
@@ -43,6 +45,8 @@ interface PersonForm {
 export function usePersonForm({ navigation, route: { params } }: ScreenProps<'PersonEdit'>): PersonForm {
   const dependencies = useDependencies();
   const { people } = useJournal();
+  const closeScreen = useCloseScreen();
+  const { showPersonToast } = useSaveToasts();
   const savedPerson = findById(people, params.personId);
   const [initialDraft] = useState(() =>
     createPersonDraft(savedPerson ?? { id: dependencies.system.createId(), name: params.name ?? '' }),
@@ -65,8 +69,11 @@ export function usePersonForm({ navigation, route: { params } }: ScreenProps<'Pe
   async function saveDraft(validDraft: PersonDraft): Promise<void> {
     await savePerson(dependencies, validDraft);
     playSuccessHaptic();
+    if (params.personId === undefined) {
+      showPersonToast(validDraft);
+    }
     allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   function replacePhoto(photoUri: string | undefined): void {

@@ -2,9 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { NotesCardProps } from '../components/person/NotesCard';
-import { MAX_PERSON_NOTES_LENGTH } from '../constants/limits';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { updatePerson } from '../domain/person/personUpdates';
+import { getLatestNotes, updatePersonNotes } from '../domain/person/personUpdates';
 import { describeFailure } from '../services/failureMessage';
 import type { ConfirmationRequest } from '../types/adapters/system';
 import type { Person } from '../types/entities';
@@ -31,7 +30,7 @@ interface PersonNotes extends NotesCardProps {
 }
 
 /** Saves the notes after a pause in typing, when the app leaves the foreground, and before the screen closes. */
-export function usePersonNotes({ id: personId, notes: savedText }: Person): PersonNotes {
+export function usePersonNotes(person: Person): PersonNotes {
   const dependencies = useDependencies();
   const navigation = useNavigation();
   const [unsavedEdit, setUnsavedEdit] = useState<NotesEdit>();
@@ -50,11 +49,8 @@ export function usePersonNotes({ id: personId, notes: savedText }: Person): Pers
     if (!edit) {
       return true;
     }
-    if (edit.text.length > MAX_PERSON_NOTES_LENGTH) {
-      return false;
-    }
     try {
-      await dependencies.journalStore.commitChanges((journal) => updatePerson(journal, personId, { notes: edit.text }));
+      await dependencies.journalStore.commitChanges((journal) => updatePersonNotes(journal, person.id, edit.text));
     } catch (error) {
       setFailureMessage(describeFailure(dependencies, error, 'Your phone couldn’t save these notes.'));
       return false;
@@ -94,8 +90,8 @@ export function usePersonNotes({ id: personId, notes: savedText }: Person): Pers
   });
 
   return {
-    text: unsavedEdit?.text ?? savedText,
-    isSaveConfirmed: hasSaved && !unsavedEdit,
+    text: unsavedEdit?.text ?? getLatestNotes(person),
+    isSaveConfirmed: hasSaved && !unsavedEdit && person.notesDraft === undefined,
     failureMessage,
     onChange: (text) => replaceEdit({ text }),
     onSave: saveNotes,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
@@ -18,8 +17,10 @@ import { deleteAfterConfirmation, savePlanDraft } from '../services/plans';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { RouteParams } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useJournal } from './useJournal';
+import { useSaveToasts } from './useSaveToasts';
 
 interface PlanForm {
   draft: PlanDraft;
@@ -35,7 +36,8 @@ interface PlanForm {
 /** The state of the plan and reminder form. It closes the screen after a save or a deletion. */
 export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
   const dependencies = useDependencies();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const { showPlanToast } = useSaveToasts();
   const journal = useJournal();
   const locale = useLocale();
   const now = useNow();
@@ -43,6 +45,7 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
     () =>
       findPlanDraft(journal, params.kind, params.id) ?? createPlanDraft(dependencies.system.createId(), params, now),
   );
+  const isNew = initialDraft.id !== params.id;
 
   const formik = useFormik({ initialValues: initialDraft, validate: validatePlanDraft, onSubmit: saveDraft });
   const draft = formik.values;
@@ -50,12 +53,15 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
 
   function closeForm(): void {
     allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   async function saveDraft(validDraft: PlanDraft): Promise<void> {
     await savePlanDraft(dependencies, validDraft);
     playSuccessHaptic();
+    if (isNew) {
+      showPlanToast(validDraft);
+    }
     closeForm();
   }
 
@@ -69,7 +75,7 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
 
   return {
     draft,
-    isNew: initialDraft.id !== params.id,
+    isNew,
     isSaving,
     titleError: formik.submitCount > 0 ? formik.errors.title : undefined,
     alertSummary:

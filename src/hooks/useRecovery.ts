@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Recovery } from '../components/backup/RecoveryOptions';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { listMoments } from '../domain/moment/momentQueries';
+import { confirmJournalReplacement } from '../services/appLock';
 import { readSnapshot, type Snapshot } from '../services/backup/snapshot';
 import { openJournal } from '../services/openJournal';
 import { DisplayableError } from '../types/errors';
@@ -13,7 +14,7 @@ import { useEraseEverything } from './useEraseEverything';
 /** Supplies `RecoveryOptions`. The app leaves the recovery screen by itself once the store is ready. */
 export function useRecovery(): Recovery {
   const dependencies = useDependencies();
-  const { journalStore, dialogs } = dependencies;
+  const { journalStore } = dependencies;
   const isUpdateRequired = useStore(journalStore, (state) => state.status === 'newerVersion');
   const [snapshot, setSnapshot] = useState<Snapshot>();
   const [isReadingSnapshot, setIsReadingSnapshot] = useState(true);
@@ -39,7 +40,7 @@ export function useRecovery(): Recovery {
   });
 
   const [onRestore, isRestoring] = useAsyncAction('Couldn’t restore the safety copy', async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await confirmJournalReplacement(dependencies, {
       title: 'Restore the safety copy?',
       message: 'Your journal goes back to how it was when this copy was made.',
       confirmLabel: 'Restore',

@@ -1,7 +1,8 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { readMomentDraft } from '../services/momentDrafts';
+import { readRestorableDraft } from '../services/moments';
 import type { NavigationRef } from '../types/navigation';
 
 /** Reopens the moment form that was open when the app was killed, the first time that `canNavigate` is true. */
@@ -14,8 +15,9 @@ export function useDraftRestoration(navigationRef: NavigationRef, canNavigate: b
       return;
     }
     hasRunRef.current = true;
-    readMomentDraft(dependencies).then(
-      (restoredDraft) => restoredDraft && navigationRef.navigate('MomentEdit', { restoredDraft }),
+    readRestorableDraft(dependencies).then(
+      // `navigate` would only change the params of a form that the user opened meanwhile, and the draft would be lost.
+      (restoredDraft) => restoredDraft && navigationRef.dispatch(StackActions.push('MomentEdit', { restoredDraft })),
       // An unreadable draft stays in storage for the next launch.
       () => {},
     );

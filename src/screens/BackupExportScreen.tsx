@@ -5,8 +5,8 @@ import { ExportConfirmation } from '../components/backup/ExportConfirmation';
 import { ExportOverview } from '../components/backup/ExportOverview';
 import { Screen } from '../components/common/Screen';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { recordBackup } from '../domain/backup/backupReminder';
 import { countJournalRecords } from '../domain/backup/journalCounts';
-import { updateSettings } from '../domain/journal';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useBackupExport } from '../hooks/useBackupExport';
 import { useJournal } from '../hooks/useJournal';
@@ -21,8 +21,8 @@ export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>):
   const { progress, archive, startExport, cancelExport, shareArchive } = useBackupExport();
   useRunningTaskGuard(progress !== undefined, 'Stop exporting?');
 
-  const [confirmSaved] = useAsyncAction('Couldn’t note the backup’s date', async (lastBackupAt: Timestamp) => {
-    await journalStore.commitChanges((journal) => updateSettings(journal, { lastBackupAt }));
+  const [confirmSaved] = useAsyncAction('Couldn’t note the backup’s date', async (exportedAt: Timestamp) => {
+    await journalStore.commitChanges((journal) => recordBackup(journal, exportedAt));
     playSuccessHaptic();
     navigation.goBack();
   });

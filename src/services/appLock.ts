@@ -1,7 +1,8 @@
 import { updateSettings } from '../domain/journal';
+import type { ConfirmationRequest } from '../types/adapters/system';
 import type { Dependencies } from './dependencies';
 
-// Both services expect the dependencies that `wrapAdaptersForLock` returns, which record each authentication.
+// These services expect the dependencies that `wrapAdaptersForLock` returns, which record each authentication.
 
 /** Prompts for authentication. Switches the lock off when the device no longer has a screen lock. */
 export async function unlockApp({ deviceAuthentication, dialogs, journalStore }: Dependencies): Promise<void> {
@@ -31,4 +32,19 @@ export async function setAppLockEnabled(
   if (result !== 'failure') {
     await journalStore.commitChanges((journal) => updateSettings(journal, { appLockEnabled }));
   }
+}
+
+/**
+ * Asks before a restore, import or erase. After a failed load `appLockEnabled` is unknown, so the user must also
+ * authenticate.
+ */
+export async function confirmJournalReplacement(
+  { deviceAuthentication, dialogs, journalStore }: Dependencies,
+  request: ConfirmationRequest,
+): Promise<boolean> {
+  if (!(await dialogs.requestConfirmation(request))) {
+    return false;
+  }
+  const isJournalLoaded = journalStore.getState().status === 'ready';
+  return isJournalLoaded || (await deviceAuthentication.authenticateUser('Confirm it’s you')) !== 'failure';
 }

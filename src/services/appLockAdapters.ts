@@ -35,7 +35,9 @@ export function wrapAdaptersForLock(dependencies: Dependencies, lockStore: LockS
     documentPicker: { pickDocument: () => trackSystemUi(() => documentPicker.pickDocument()) },
     contactPicker: { pickContact: () => trackSystemUi(() => contactPicker.pickContact()) },
     sharing: {
-      shareFile: (path, mimeType) => trackSystemUi(() => sharing.shareFile(path, mimeType)),
+      // An export can finish after the app has locked.
+      shareFile: (path, mimeType) =>
+        runWhenUnlocked(dependencies, lockStore, () => trackSystemUi(() => sharing.shareFile(path, mimeType))),
       saveToPhotoLibrary: (path) => trackSystemUi(() => sharing.saveToPhotoLibrary(path)),
     },
     notifications: overrideMethods(notifications, {
@@ -51,25 +53,30 @@ function overrideMethods<Adapter extends object>(adapter: Adapter, overrides: Pa
   return Object.assign(Object.create(adapter), overrides);
 }
 
-/** The system draws a dialog above the lock screen, where anyone could read and answer it. */
-function deferDialogsWhileLocked({ dialogs, journalStore }: Dependencies, lockStore: LockStore): Dialogs {
-  function isUnlocked(): boolean {
-    return getLockStatus(lockStore.getState(), journalStore.getState().journal.settings.appLockEnabled) === 'unlocked';
-  }
+function isUnlocked({ journalStore }: Dependencies, lockStore: LockStore): boolean {
+  return getLockStatus(lockStore.getState(), journalStore.getState().journal.settings.appLockEnabled) === 'unlocked';
+}
 
-  async function runWhenUnlocked<Result>(showDialog: () => Promise<Result>): Promise<Result> {
-    while (!isUnlocked()) {
-      await waitForChange(lockStore);
-    }
-    return showDialog();
+/** The system draws dialogs and share sheets above the lock screen, where anyone could use them. */
+async function runWhenUnlocked<Result>(
+  dependencies: Dependencies,
+  lockStore: LockStore,
+  openSystemUi: () => Promise<Result>,
+): Promise<Result> {
+  while (!isUnlocked(dependencies, lockStore)) {
+    await waitForChange(lockStore);
   }
+  return openSystemUi();
+}
 
+function deferDialogsWhileLocked(dependencies: Dependencies, lockStore: LockStore): Dialogs {
+  const { dialogs } = dependencies;
   const deferredDialogs: Dialogs = {
-    showMessage: (request) => runWhenUnlocked(() => dialogs.showMessage(request)),
+    showMessage: (request) => runWhenUnlocked(dependencies, lockStore, () => dialogs.showMessage(request)),
     async requestConfirmation(request) {
-      const isConfirmed = await runWhenUnlocked(() => dialogs.requestConfirmation(request));
+      const isConfirmed = await runWhenUnlocked(dependencies, lockStore, () => dialogs.requestConfirmation(request));
       // React Native cannot close a dialog that is open when the app locks, so its answer is requested again.
-      return isUnlocked() ? isConfirmed : deferredDialogs.requestConfirmation(request);
+      return isUnlocked(dependencies, lockStore) ? isConfirmed : deferredDialogs.requestConfirmation(request);
     },
   };
   return deferredDialogs;

@@ -34,10 +34,10 @@ export async function searchFilms(
   }
 }
 
-/** Stores `result` and its poster for offline use. Returns a film that is already stored without a request. */
+/** Stores `result` and its poster for offline use. A stored film needs no request, unless its poster failed. */
 export async function storeSearchResult(dependencies: Dependencies, result: FilmSearchResult): Promise<Film> {
   const storedFilm = findById(dependencies.journalStore.getState().journal.films, result.id);
-  if (storedFilm) {
+  if (storedFilm?.posterLocalUri !== undefined) {
     return storedFilm;
   }
   const posterLocalUri = await downloadPoster(dependencies, result.posterUrl);

@@ -1,17 +1,20 @@
-import { convertDraftToMoment } from '../domain/moment/momentDraft';
+import { removeUnusedFilms } from '../domain/films';
+import { convertDraftToMoment, isDraftStale } from '../domain/moment/momentDraft';
 import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
 import { removeMoment, upsertMoment } from '../domain/moment/momentUpdates';
 import { findById } from '../domain/records';
 import type { Photo } from '../types/entities';
+import type { Journal } from '../types/journal';
 import type { MomentDraft } from '../types/momentDraft';
 import type { Dependencies } from './dependencies';
-import { deleteMomentDraft } from './momentDrafts';
+import { deleteMediaFiles } from './mediaFiles';
+import { deleteMomentDraft, readMomentDraft } from './momentDrafts';
 import { deletePhotoFiles } from './photos';
 
 /** Commits `draft`, then deletes the stored draft and the files of the photos that it removed. */
 export async function saveMoment(dependencies: Dependencies, draft: MomentDraft): Promise<void> {
   const previousPhotos = listSavedPhotos(dependencies, draft.momentId);
-  await dependencies.journalStore.commitChanges((journal) => {
+  await commitWithoutUnusedFilms(dependencies, (journal) => {
     // A draft can outlive a person or film that it refers to, when a snapshot is restored.
     const personIds = draft.personIds.filter((personId) => findById(journal.people, personId));
     const filmId = findById(journal.films, draft.filmId)?.id;
@@ -25,21 +28,50 @@ export async function saveMoment(dependencies: Dependencies, draft: MomentDraft)
 
 export async function deleteMoment(dependencies: Dependencies, momentId: string): Promise<void> {
   const photos = listSavedPhotos(dependencies, momentId);
-  await dependencies.journalStore.commitChanges((journal) => removeMoment(journal, momentId));
+  // A draft that outlived this commit would reopen the deleted moment as a new one.
+  await deleteMomentDraft(dependencies);
+  await commitWithoutUnusedFilms(dependencies, (journal) => removeMoment(journal, momentId));
   await deletePhotoFiles(dependencies, photos);
 }
 
-/** Deletes the stored draft and the files of the photos that it added. */
+/** Deletes the stored draft, and the photos and films that it added. */
 export async function discardMomentDraft(dependencies: Dependencies, draft: MomentDraft): Promise<void> {
   await deleteMomentDraft(dependencies);
   await deleteUnsavedPhotoFiles(dependencies, draft.photos);
+  await commitWithoutUnusedFilms(dependencies, (journal) => journal);
 }
 
-/** Deletes the files of those `photos` that the journal does not refer to. */
-export function deleteUnsavedPhotoFiles(dependencies: Dependencies, photos: readonly Photo[]): Promise<void> {
-  const { months } = dependencies.journalStore.getState().journal;
+/** Returns the draft to reopen at launch. Deletes one that remained after its moment was saved. */
+export async function readRestorableDraft(dependencies: Dependencies): Promise<MomentDraft | undefined> {
+  const draft = await readMomentDraft(dependencies);
+  const savedMoment = draft && findMoment(dependencies.journalStore.getState().journal.months, draft.momentId);
+  if (savedMoment && isDraftStale(draft, savedMoment)) {
+    await deleteMomentDraft(dependencies);
+    return undefined;
+  }
+  return draft;
+}
+
+/** Deletes the files of those `photos` that the journal does not refer to, once a running save has finished. */
+export async function deleteUnsavedPhotoFiles(dependencies: Dependencies, photos: readonly Photo[]): Promise<void> {
+  const revision = await dependencies.journalStore.getLatestRevision();
+  const months = revision?.journal.months ?? {};
   const unsavedPhotos = photos.filter((photo) => !findMoment(months, photo.momentId)?.photoIds.includes(photo.id));
-  return deletePhotoFiles(dependencies, unsavedPhotos);
+  await deletePhotoFiles(dependencies, unsavedPhotos);
+}
+
+/** Commits `update` without the films that no moment then refers to, and deletes their posters. */
+async function commitWithoutUnusedFilms(
+  dependencies: Dependencies,
+  update: (journal: Journal) => Journal,
+): Promise<void> {
+  const { journalStore } = dependencies;
+  const previousFilms = journalStore.getState().journal.films;
+  await journalStore.commitChanges((journal) => removeUnusedFilms(update(journal)));
+  const { films } = journalStore.getState().journal;
+  const removedFilms = previousFilms.filter((film) => !findById(films, film.id));
+  const posterPaths = removedFilms.flatMap((film) => film.posterLocalUri ?? []);
+  await deleteMediaFiles(dependencies, posterPaths);
 }
 
 function listSavedPhotos({ journalStore }: Dependencies, momentId: string): Photo[] {

@@ -54,9 +54,10 @@ export async function pickAvatar(dependencies: Dependencies): Promise<string | u
   }
 }
 
-/** Deletes the file of `photoUri`, unless a saved person refers to it. */
+/** Deletes the file of `photoUri`, unless a person refers to it once a running save has finished. */
 export async function deleteUnusedAvatar(dependencies: Dependencies, photoUri: string | undefined): Promise<void> {
-  const { people } = dependencies.journalStore.getState().journal;
+  const revision = await dependencies.journalStore.getLatestRevision();
+  const people = revision?.journal.people ?? [];
   if (photoUri !== undefined && !people.some((person) => person.photoUri === photoUri)) {
     await deleteMediaFiles(dependencies, [photoUri]);
   }

@@ -2,7 +2,7 @@ import { buildMediaPath, getThumbnailMediaPath } from '../domain/mediaPaths';
 import { parseTakenAt } from '../domain/moment/exif';
 import { formatCount } from '../domain/wording';
 import type { PickedImage } from '../types/adapters/media';
-import type { Photo } from '../types/entities';
+import { photoSchema, type Photo } from '../types/entities';
 import { DisplayableError } from '../types/errors';
 import type { Dependencies } from './dependencies';
 import { describeFailure } from './failureMessage';
@@ -50,7 +50,7 @@ async function importPhoto(dependencies: Dependencies, image: PickedImage, momen
       ...PHOTO_ENCODING,
     });
     await writeThumbnail(dependencies, { localUri });
-    return { id, momentId, localUri, width, height, takenAt: parseTakenAt(image) };
+    return photoSchema.parse({ id, momentId, localUri, width, height, takenAt: parseTakenAt(image) });
   } catch (error) {
     await deletePhotoFiles(dependencies, [{ localUri }]);
     throw error;

@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { buildAlertSchedule } from '../domain/plan/alertSchedule';
 import { findById } from '../domain/records';
 import type { NotificationPermission, ScheduledAlert } from '../types/adapters/notifications';
+import type { Journal } from '../types/journal';
 import type { Dependencies } from './dependencies';
 
 /** Without the exact alarm permission, Android can deliver an alert this late. */
@@ -22,11 +23,12 @@ export async function syncAlerts({ notifications, journalStore }: Dependencies):
   const permission = await notifications.getPermission();
   const pendingAlerts = await notifications.listPendingAlerts();
   const now = new Date();
-  const expectedAlerts = buildAlertSchedule(journalStore.getState().journal, now);
+  const { journal } = journalStore.getState();
+  const expectedAlerts = buildAlertSchedule(journal, now);
 
   // Cancelling comes first, so the pending list never exceeds the system's limit.
   const obsoleteAlerts = pendingAlerts.filter(
-    (alert) => !includesAlert(expectedAlerts, alert) && !isAwaitingDelivery(alert, now),
+    (alert) => !includesAlert(expectedAlerts, alert) && !isAwaitingDelivery(journal, alert, now),
   );
   await Promise.allSettled(obsoleteAlerts.map((alert) => notifications.cancelAlert(alert.id)));
 
@@ -42,7 +44,11 @@ function includesAlert(alerts: readonly ScheduledAlert[], { id, title, body }: S
   return alert?.title === title && alert.body === body;
 }
 
-function isAwaitingDelivery({ fireAtMs }: ScheduledAlert, now: Date): boolean {
-  const delayMs = now.getTime() - fireAtMs;
-  return delayMs >= 0 && delayMs < MAX_DELIVERY_DELAY_MS;
+/** Whether `alert` is late, and `journal` still calls for it at its fire time. */
+function isAwaitingDelivery(journal: Journal, alert: ScheduledAlert, now: Date): boolean {
+  const delayMs = now.getTime() - alert.fireAtMs;
+  if (delayMs < 0 || delayMs >= MAX_DELIVERY_DELAY_MS) {
+    return false;
+  }
+  return findById(buildAlertSchedule(journal, new Date(alert.fireAtMs - 1)), alert.id) !== undefined;
 }

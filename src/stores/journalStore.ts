@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { recordUnexportedChange } from '../domain/backup/backupReminder';
 import { EMPTY_JOURNAL } from '../domain/journal';
 import { createTaskQueue } from '../domain/taskQueue';
 import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
@@ -30,6 +31,8 @@ export interface JournalStore extends Pick<StoreApi<JournalState>, 'getState' | 
   commitChanges(update: (journal: Journal) => Journal): Promise<void>;
   /** Commits `journal` whatever the `status`. Only for an import, restore or erase that the user confirmed. */
   replaceJournal(journal: Journal): Promise<void>;
+  /** Waits for the queued commits. Resolves to `undefined` after a failed load and before the first commit. */
+  getLatestRevision(): Promise<Revision | undefined>;
 }
 
 export function createJournalStore(storage: KeyValueStorage, createRevisionId: () => string): JournalStore {
@@ -59,23 +62,34 @@ export function createJournalStore(storage: KeyValueStorage, createRevisionId: (
   async function persistJournal(journal: Journal): Promise<void> {
     currentRevision = await writeRevision(storage, createRevisionId(), journal, currentRevision);
     setState({ status: 'ready', journal });
-    // The commit is complete. Keys that cannot be deleted now are deleted by the next one.
-    await Promise.allSettled([deleteUnreferencedKeys(storage, currentRevision)]);
+    await deleteObsoleteRevisions();
+  }
+
+  /** Never rejects: keys that cannot be deleted now are deleted by the next commit or load. */
+  async function deleteObsoleteRevisions(): Promise<void> {
+    if (currentRevision) {
+      await Promise.allSettled([deleteUnreferencedKeys(storage, currentRevision)]);
+    }
   }
 
   return {
     getState,
     getInitialState,
     subscribe,
-    loadJournal: ({ isJournalExpected }) => enqueueTask(async () => setState(await readJournal(isJournalExpected))),
+    loadJournal: ({ isJournalExpected }) =>
+      enqueueTask(async () => {
+        setState(await readJournal(isJournalExpected));
+        await deleteObsoleteRevisions();
+      }),
     replaceJournal: (journal) => enqueueTask(() => persistJournal(journal)),
+    getLatestRevision: () => enqueueTask(async () => currentRevision),
     commitChanges: (update) =>
       enqueueTask(async () => {
         const { status, journal } = getState();
         if (status !== 'ready') {
           throw new Error(`commitChanges requires status ready, got ${status}`);
         }
-        const updatedJournal = update(journal);
+        const updatedJournal = recordUnexportedChange(journal, update(journal), new Date());
         if (updatedJournal !== journal) {
           await persistJournal(updatedJournal);
         }

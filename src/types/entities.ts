@@ -41,6 +41,8 @@ export const personSchema = z.object({
   birthday: birthdaySchema.optional(),
   photoUri: mediaPathSchema.optional(),
   notes: buildTextSchema(MAX_PERSON_NOTES_LENGTH).default(''),
+  /** An edit of `notes` that exceeds their limit. It is kept until the user shortens it. */
+  notesDraft: z.string().optional(),
   createdAt: timestampSchema,
   alertsEnabled: z.boolean().default(true),
   birthdayAlertEnabled: z.boolean().default(true),
@@ -97,6 +99,8 @@ export const planSchema = z.object({
   id: idSchema,
   title: titleSchema,
   startAt: timestampSchema,
+  /** The day and time that a yearly plan recurs on, set once `startAt` has moved to a later year. */
+  firstStartAt: timestampSchema.optional(),
   personIds: z.array(idSchema),
   alertOffsetMin: z.literal(ALERT_OFFSETS_MIN),
   repeatYearly: z.boolean().default(false),
@@ -144,6 +148,8 @@ export const settingsSchema = z.object({
   meetupAlerts: z.boolean().default(true),
   anniversaryAlerts: z.boolean().default(true),
   lastBackupAt: timestampSchema.optional(),
+  /** When a record first changed after the last export. */
+  firstUnexportedChangeAt: timestampSchema.optional(),
   appearance: z.enum(APPEARANCES).default('system'),
   /** Belongs to the device: an import keeps the current value. */
   appLockEnabled: z.boolean().default(false),

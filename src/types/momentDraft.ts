@@ -5,6 +5,8 @@ import type { Timestamp } from './time';
 export interface MomentDraft {
   /** Assigned when the form opens, so saving a draft twice stores one moment. */
   momentId: string;
+  /** The `updatedAt` of the moment when its form opened. A new moment has none. */
+  baseUpdatedAt?: Timestamp;
   type?: MomentType;
   startAt: Timestamp;
   endAt?: Timestamp;

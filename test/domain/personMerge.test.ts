@@ -51,3 +51,7 @@ it('lists people with the same first name first', () => {
 
   expect(listMergeCandidates(people, people[1]).map(({ name }) => name)).toEqual(['Zoë Lindqvist', 'Ari']);
 });
+
+it('counts a draft of the notes against the limit', () => {
+  expect(buildPreview({}, { notesDraft: 'x'.repeat(5003) }).excessNotesLength).toBe(3);
+});

@@ -23,6 +23,7 @@ describe('getAnniversary', () => {
     ['today', '2027-01-09T08:00:00Z', '2028-01-09', 0],
     ['one day short of a year ago', '2026-01-10T08:00:00Z', '2027-01-10', 0],
     ['exactly a year ago', '2026-01-09T20:00:00Z', '2027-01-09', 1],
+    ['in a three-digit year', '0998-03-14T08:00:00Z', '2027-03-14', 1028],
     ['13 months ago', '2025-12-09T20:00:00Z', '2027-12-09', 1],
   ])('counts full years from a first moment %s', (_description, startAt, nextDate, years) => {
     expect(getAnniversary([buildMoment({ startAt })], NOW)).toMatchObject({ nextDate, years });

@@ -62,7 +62,7 @@ describe('export', () => {
   });
 
   it('replaces the backup reminder with the date once the user confirms', async () => {
-    await openProfile({ moments: [buildMoment({ createdAt: '2026-12-01T10:00:00Z' })] });
+    await openProfile({ moments: [buildMoment()], settings: { firstUnexportedChangeAt: '2026-12-01T10:00:00Z' } });
     await pressButton('Back up now');
     await pressButton('Create backup');
 
@@ -284,6 +284,40 @@ describe('recovery', () => {
 
     expect(screen.getByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
     expect(await countStoredMoments(device)).toBe(2);
+  });
+
+  it.each([
+    ['restore', () => pressButton(/^Restore safety copy/)],
+    ['erase', () => pressButton(/^Erase everything/)],
+    ['import', (device) => chooseArchive(device).then(() => pressButton('Import'))],
+  ])('does not %s when authentication fails', async (_action, runAction) => {
+    const device = await launchAfterStorageReset();
+    device.deviceAuthentication.result = 'failure';
+
+    await runAction(device);
+
+    expect(device.storage.values.size).toBe(0);
+  });
+
+  it('restores the snapshot on a phone without a passcode', async () => {
+    const device = await launchAfterStorageReset();
+    device.deviceAuthentication.result = 'unavailable';
+
+    await pressButton(/^Restore safety copy/);
+
+    expect(await countStoredMoments(device)).toBe(3);
+  });
+
+  it('mounts no journal screen when a retry loads a locked journal', async () => {
+    const device = await createDevice({ settings: { appLockEnabled: true } });
+    device.deviceAuthentication.result = 'failure';
+    jest.spyOn(device.storage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    await launchAppOn(device);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Fondly is locked')).toBeOnTheScreen();
+    expect(screen.queryByText('No moments yet', { includeHiddenElements: true })).toBeNull();
   });
 
   it('offers nothing destructive for a journal from a newer version', async () => {

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addCalendarDays } from '../../src/domain/time/calendar';
 import { buildMoment, buildPerson } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { openPeople, openSamProfile, readStoredPeople } from '../support/people';
-import { advanceTime, changeAppState, enterText, pressButton, pressControl } from '../support/renderApp';
+import { advanceTime, changeAppState, enterText, pressButton, pressControl, relaunchApp } from '../support/renderApp';
 
 const ARCHIVED_AT = '2027-01-01T10:00:00Z';
 
@@ -211,7 +212,34 @@ describe('private notes', () => {
 
     await enterText('Private notes', 'x'.repeat(5003));
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Not saved. These notes are 3 characters too long.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'These notes are 3 characters too long. They’re kept as a draft.',
+    );
+  });
+
+  it('survive a relaunch while they exceed the limit', async () => {
+    const device = await openSamProfile();
+    await enterText('Private notes', 'x'.repeat(5003));
+    await advanceTime(500);
+
+    await relaunchApp(device);
+    await pressControl('tab', 'People');
+    await pressButton(/^Sam/);
+    await pressButton('Show all notes');
+
+    expect(screen.getByLabelText('Private notes')).toHaveDisplayValue('x'.repeat(5003));
+  });
+
+  it('replace their draft once they fit', async () => {
+    const device = await openSamProfile();
+    await enterText('Private notes', 'x'.repeat(5003));
+    await advanceTime(500);
+
+    await enterText('Private notes', 'No mushrooms');
+    await advanceTime(500);
+
+    const [{ notes, notesDraft }] = await readStoredPeople(device);
+    expect({ notes, notesDraft }).toEqual({ notes: 'No mushrooms', notesDraft: undefined });
   });
 
   it.each(['Back', 'Edit'])(
@@ -230,8 +258,8 @@ describe('private notes', () => {
   );
 
   it('let the screen close when they are discarded', async () => {
-    await openSamProfile();
-    await enterText('Private notes', 'x'.repeat(5001));
+    failWrites(await openSamProfile());
+    await enterText('Private notes', 'No mushrooms');
 
     await pressButton('Back');
 
@@ -248,4 +276,19 @@ describe('private notes', () => {
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
+});
+
+it('stays on the profile when a slow save finishes after its form was closed', async () => {
+  const { storage } = await openSamProfile();
+  await pressButton('Edit');
+  const { multiSet } = storage;
+  const writeDelay = createDeferred<void>();
+  storage.multiSet = (entries) => writeDelay.promise.then(() => multiSet(entries));
+  await pressButton('Save');
+  await pressButton('Cancel');
+
+  writeDelay.resolve();
+  await advanceTime();
+
+  expect(screen.getByLabelText('Private notes')).toBeOnTheScreen();
 });

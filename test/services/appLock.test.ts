@@ -163,6 +163,18 @@ describe('wrapAdaptersForLock', () => {
     expect(device.dialogs.requests).toEqual([{ title: 'Reel saved' }]);
   });
 
+  it('defers the share sheet until the app is unlocked', async () => {
+    suspendAndResumeApp();
+
+    const pendingShare = dependencies.sharing.shareFile('temp/export/backup.zip', 'application/zip');
+    await flushPromises();
+    expect(device.sharing.sharedFiles).toEqual([]);
+
+    await unlockApp(dependencies);
+    await pendingShare;
+    expect(device.sharing.sharedFiles).toEqual([{ path: 'temp/export/backup.zip', mimeType: 'application/zip' }]);
+  });
+
   it('asks again for a confirmation that was answered while the app was locked', async () => {
     const pendingAnswer = dependencies.dialogs.requestConfirmation(CONFIRMATION);
     suspendAndResumeApp();

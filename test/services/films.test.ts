@@ -59,6 +59,14 @@ describe('storeSearchResult', () => {
     expect(fetchPosterSpy).not.toHaveBeenCalled();
   });
 
+  it('downloads the poster of a stored film that has none', async () => {
+    const dependencies = await createTestDependencies({ films: [buildFilm({ id: '348' })] });
+
+    await storeSearchResult(dependencies, ALIEN);
+
+    expect((await readStoredJournal(dependencies)).films).toMatchObject([{ posterLocalUri: 'film-posters/id-2.jpg' }]);
+  });
+
   it.each(['offline', 'refused', 'timeout'] as const)('stores the film without a poster in %s mode', async (mode) => {
     const dependencies = await createTestDependencies();
     dependencies.filmSource.mode = mode;

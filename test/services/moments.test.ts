@@ -1,7 +1,9 @@
-import { convertMomentToDraft } from '../../src/domain/moment/momentDraft';
+import { convertMomentToDraft, createDraft } from '../../src/domain/moment/momentDraft';
 import { findMoment } from '../../src/domain/moment/momentQueries';
-import { deleteMoment, discardMomentDraft, saveMoment } from '../../src/services/moments';
-import { buildMoment, buildPhoto, buildPlan, buildReel } from '../support/builders';
+import { writeMomentDraft } from '../../src/services/momentDrafts';
+import { deleteMoment, discardMomentDraft, readRestorableDraft, saveMoment } from '../../src/services/moments';
+import { createDependenciesWithFiles } from '../support/backup';
+import { buildFilm, buildMoment, buildPhoto, buildPlan, buildReel } from '../support/builders';
 import { createTestDependencies, readStoredJournal } from '../support/device';
 
 const moment = buildMoment({ id: 'dinner', photoIds: ['soup'], createdAt: '2020-01-01T10:00:00Z' });
@@ -67,7 +69,7 @@ describe('deleteMoment', () => {
     const dependencies = await createTestDependencies({
       moments: [moment],
       reels: [buildReel({ photoIds: ['soup'] })],
-      plans: [buildPlan({ state: 'done', momentId: 'dinner' })],
+      plans: [buildPlan({ repeatYearly: true, momentId: 'dinner' })],
     });
 
     await deleteMoment(dependencies, 'dinner');
@@ -75,6 +77,15 @@ describe('deleteMoment', () => {
     const { reels, plans } = await readStoredJournal(dependencies);
     expect(reels[0].photoIds).toEqual([]);
     expect(plans[0].momentId).toBeUndefined();
+  });
+
+  it('deletes the done plan that the moment came from', async () => {
+    const plans = [buildPlan({ state: 'done', momentId: 'dinner' })];
+    const dependencies = await createTestDependencies({ moments: [moment], plans });
+
+    await deleteMoment(dependencies, 'dinner');
+
+    expect((await readStoredJournal(dependencies)).plans).toEqual([]);
   });
 });
 
@@ -88,4 +99,83 @@ it('deletes only the added photos when an edit is discarded', async () => {
   });
 
   expect(listFilePaths(dependencies)).toEqual(['data/media/photos/soup.jpg']);
+});
+
+it('keeps the photo files when a draft is discarded while its save is running', async () => {
+  const dependencies = await createTestDependencies();
+  await dependencies.files.writeFile('data/media/photos/soup.jpg', 'image');
+
+  await Promise.all([saveMoment(dependencies, draft), discardMomentDraft(dependencies, draft)]);
+
+  expect(listFilePaths(dependencies)).toEqual(['data/media/photos/soup.jpg']);
+});
+
+describe('a film', () => {
+  const films = [buildFilm({ posterLocalUri: 'film-posters/alien.jpg' })];
+  const movieNight = buildMoment({ id: 'movie', type: 'movie_night', filmId: '348' });
+  const movieDraft = convertMomentToDraft(movieNight, []);
+
+  it.each([
+    ['its last moment is deleted', [movieNight], (dependencies) => deleteMoment(dependencies, 'movie')],
+    [
+      'it is removed from its last moment',
+      [movieNight],
+      (dependencies) => saveMoment(dependencies, { ...movieDraft, filmId: undefined }),
+    ],
+    ['the draft that added it is discarded', [], (dependencies) => discardMomentDraft(dependencies, movieDraft)],
+  ])('is deleted with its poster when %s', async (_description, moments, runOperation) => {
+    const dependencies = await createDependenciesWithFiles({ films, moments });
+
+    await runOperation(dependencies);
+
+    expect((await readStoredJournal(dependencies)).films).toEqual([]);
+    expect(listFilePaths(dependencies)).toEqual([]);
+  });
+
+  it('is kept while another moment uses it', async () => {
+    const moments = [movieNight, { ...movieNight, id: 'rerun' }];
+    const dependencies = await createDependenciesWithFiles({ films, moments });
+
+    await deleteMoment(dependencies, 'movie');
+
+    expect((await readStoredJournal(dependencies)).films).toEqual(films);
+    expect(listFilePaths(dependencies)).toEqual(['data/media/film-posters/alien.jpg']);
+  });
+});
+
+describe('readRestorableDraft', () => {
+  const newDraft = { ...createDraft('coffee', new Date()), type: 'coffee' as const };
+
+  it.each([
+    ['a new moment', newDraft],
+    ['an edit', draft],
+  ])('ignores the draft of %s that a save failed to delete', async (_description, savedDraft) => {
+    const dependencies = await createTestDependencies({ moments: [moment] });
+    jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
+    await writeMomentDraft(dependencies, savedDraft);
+    const multiRemove = jest.spyOn(dependencies.storage, 'multiRemove').mockRejectedValue(new Error('SQLITE_BUSY'));
+    await saveMoment(dependencies, savedDraft);
+    multiRemove.mockRestore();
+
+    expect(await readRestorableDraft(dependencies)).toBeUndefined();
+  });
+
+  it.each([
+    ['is unchanged', [moment]],
+    ['was restored to an older version', [{ ...moment, updatedAt: '2026-01-01T10:00:00Z' }]],
+  ])('returns the draft of an edit whose moment %s', async (_description, moments) => {
+    const dependencies = await createTestDependencies({ moments });
+    await writeMomentDraft(dependencies, draft);
+
+    expect(await readRestorableDraft(dependencies)).toEqual(draft);
+  });
+
+  it('returns no draft of a deleted moment', async () => {
+    const dependencies = await createTestDependencies({ moments: [moment] });
+    await writeMomentDraft(dependencies, draft);
+
+    await deleteMoment(dependencies, 'dinner');
+
+    expect(await readRestorableDraft(dependencies)).toBeUndefined();
+  });
 });

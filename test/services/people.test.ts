@@ -1,7 +1,7 @@
 import { listMoments } from '../../src/domain/moment/momentQueries';
 import { createPersonDraft } from '../../src/domain/person/personDraft';
 import { updatePerson } from '../../src/domain/person/personUpdates';
-import { deletePerson, mergePeople, pickAvatar, savePerson } from '../../src/services/people';
+import { deletePerson, deleteUnusedAvatar, mergePeople, pickAvatar, savePerson } from '../../src/services/people';
 import { buildMoment, buildPerson, buildPlan, buildReel, buildReminder } from '../support/builders';
 import { createTestDependencies, readStoredJournal } from '../support/device';
 
@@ -195,4 +195,13 @@ describe('pickAvatar', () => {
 
     await expect(pickAvatar(dependencies)).rejects.toThrow('The file may be damaged, or not a photo.');
   });
+});
+
+it('keeps the avatar when the form is discarded while its save is running', async () => {
+  const dependencies = await createTestDependencies();
+  await dependencies.files.writeFile(AVATAR_PATH, 'image');
+
+  await Promise.all([savePerson(dependencies, createPersonDraft(sam)), deleteUnusedAvatar(dependencies, sam.photoUri)]);
+
+  expect(dependencies.files.entries.has(AVATAR_PATH)).toBe(true);
 });

@@ -1,5 +1,6 @@
 import { listMoments } from '../../src/domain/moment/momentQueries';
-import { createPlanDraft } from '../../src/domain/plan/planDraft';
+import { getPlanAlertTime } from '../../src/domain/plan/alertTimes';
+import { createPlanDraft, findPlanDraft } from '../../src/domain/plan/planDraft';
 import {
   cancelAfterConfirmation,
   deleteAfterConfirmation,
@@ -96,6 +97,70 @@ describe('cancelAfterConfirmation', () => {
     await cancelAfterConfirmation(dependencies, upcomingPlan);
 
     expect((await readStoredJournal(dependencies)).plans).toMatchObject([{ state: 'scheduled' }]);
+  });
+});
+
+describe('a yearly plan', () => {
+  const LEAP_DAY = '2028-02-29T19:00:00Z';
+
+  const getJournal = ({ journalStore }) => journalStore.getState().journal;
+  const getPlan = (dependencies) => getJournal(dependencies).plans[0];
+  const storeYearlyPlan = (startAt) => createTestDependencies({ people, plans: [{ ...yearlyPlan, startAt }] });
+
+  async function skipOccurrences(dependencies, occurrenceCount) {
+    for (let index = 0; index < occurrenceCount; index += 1) {
+      await cancelAfterConfirmation(dependencies, getPlan(dependencies));
+    }
+  }
+
+  it.each([
+    [1, '2029-02-28T19:00:00Z'],
+    [4, '2032-02-29T19:00:00Z'],
+  ])('on 29 February is, after %i occurrences, at %s', async (occurrenceCount, expectedStartAt) => {
+    const dependencies = await storeYearlyPlan(LEAP_DAY);
+
+    await skipOccurrences(dependencies, occurrenceCount);
+
+    expect(getPlan(dependencies).startAt).toBe(expectedStartAt);
+  });
+
+  it.each([
+    [{ title: 'Leap party' }, '2032-02-29T19:00:00Z'],
+    [{ time: '20:00' }, '2032-02-29T20:00:00Z'],
+    [{ date: '2029-03-01' }, '2032-03-01T19:00:00Z'],
+  ])('on 29 February that is edited with %j in a common year recurs at %s', async (changes, expectedStartAt) => {
+    const dependencies = await storeYearlyPlan(LEAP_DAY);
+    await skipOccurrences(dependencies, 1);
+
+    await savePlanDraft(dependencies, { ...findPlanDraft(getJournal(dependencies), 'plan', plan.id), ...changes });
+    await skipOccurrences(dependencies, 3);
+
+    expect(getPlan(dependencies).startAt).toBe(expectedStartAt);
+  });
+
+  it('alerts on 29 February while the occurrence of a common year is unanswered', async () => {
+    const dependencies = await storeYearlyPlan(LEAP_DAY);
+
+    await skipOccurrences(dependencies, 3);
+
+    expect(getPlanAlertTime(getPlan(dependencies), new Date('2032-01-01'))).toEqual(new Date('2032-02-29T19:00:00Z'));
+  });
+
+  it('returns to its clock time after a year in which daylight saving skips it', async () => {
+    setTimeZone('Europe/Madrid');
+    const dependencies = await storeYearlyPlan('2027-03-26T02:30:00+01:00');
+
+    await skipOccurrences(dependencies, 2);
+
+    expect(getPlan(dependencies).startAt).toBe('2029-03-26T02:30:00+02:00');
+  });
+
+  it('keeps today’s occurrence when last year’s is answered', async () => {
+    const dependencies = await storeYearlyPlan('2026-05-13T21:00:00Z');
+
+    await markPlanHappened(dependencies, getPlan(dependencies));
+
+    expect(getPlan(dependencies).startAt).toBe('2027-05-13T21:00:00Z');
   });
 });
 

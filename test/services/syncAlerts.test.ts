@@ -4,6 +4,7 @@ import { syncAlerts } from '../../src/services/syncAlerts';
 import type { Journal } from '../../src/types/journal';
 import { buildMoment, buildPerson, buildPlan, buildReminder, type JournalContent } from '../support/builders';
 import { createTestDependencies, loadDependencies, type TestDependencies } from '../support/device';
+import { setTimeZone } from '../support/timeZone';
 
 const sam = buildPerson({ id: 'sam', birthday: '--02-01' });
 const CONTENT = {
@@ -115,4 +116,25 @@ it.each([
   await syncAlerts(dependencies);
 
   expect(listPendingTitles(dependencies)).toEqual(expectedTitles);
+});
+
+it('cancels an undelivered alert whose plan was deleted', async () => {
+  const dependencies = await createSyncedDependencies({ plans: [buildPlan()] });
+  jest.setSystemTime(new Date('2027-01-12T19:10:00Z'));
+
+  await commitAndSync(dependencies, (journal) => ({ ...journal, plans: [] }));
+
+  expect(listPendingTitles(dependencies)).toEqual([]);
+});
+
+it('moves a birthday alert to 09:00 in a new time zone, and keeps the instant of a plan', async () => {
+  const dependencies = await createSyncedDependencies({ people: [sam], plans: [buildPlan()] });
+  setTimeZone('Asia/Tokyo');
+
+  await syncAlerts(dependencies);
+
+  expect([...dependencies.notifications.pendingAlerts.values()]).toMatchObject([
+    { title: 'Ramen', fireAtMs: Date.parse('2027-01-12T19:00:00Z') },
+    { title: 'Sam’s birthday', fireAtMs: Date.parse('2027-02-01T09:00:00+09:00') },
+  ]);
 });

@@ -34,6 +34,16 @@ describe('loadJournal', () => {
     expect(listMoments(journal.months)).toHaveLength(4000);
   });
 
+  it('deletes the shards that an interrupted commit left behind', async () => {
+    const dependencies = await createTestDependencies({ moments: [buildMoment({ id: 'old', note: 'Private' })] });
+    jest.spyOn(dependencies.storage, 'multiRemove').mockRejectedValueOnce(new Error('Process killed'));
+    await dependencies.journalStore.commitChanges((journal) => removeMoment(journal, 'old'));
+
+    await loadDependencies(dependencies);
+
+    expect([...dependencies.storage.values.values()].join()).not.toContain('Private');
+  });
+
   it('reports a failed read as unreadable', async () => {
     const { journalStore } = await loadAfterFailedRead();
 
@@ -68,6 +78,15 @@ describe('loadJournal', () => {
 });
 
 describe('commitChanges', () => {
+  it('stores the time of the first unexported change', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
+    const dependencies = await createTestDependencies();
+
+    await dependencies.journalStore.commitChanges(addMoment('first'));
+
+    expect((await readStoredJournal(dependencies)).settings.firstUnexportedChangeAt).toBe('2027-01-09T12:00:00Z');
+  });
+
   it('applies concurrent commits in order', async () => {
     const dependencies = await createTestDependencies();
 

@@ -65,7 +65,7 @@ export interface DeviceContent extends Omit<Journal, 'mediaDirectoryName'> {
   textByMediaPath: Record<string, string | null>;
 }
 
-/** Returns the records and files that the next launch would see, without the two values that an import changes. */
+/** Returns the records and files that the next launch would see, without the values that an import changes. */
 export async function readDeviceContent(device: FakeAdapters): Promise<DeviceContent> {
   const journal = await readStoredJournal(device);
   const textByMediaPath: DeviceContent['textByMediaPath'] = {};
@@ -73,7 +73,11 @@ export async function readDeviceContent(device: FakeAdapters): Promise<DeviceCon
     textByMediaPath[mediaPath] = await device.files.readText(resolveMediaPath(journal, mediaPath)).catch(() => null);
   }
   const { mediaDirectoryName, settings, ...records } = journal;
-  return { ...records, settings: { ...settings, lastBackupAt: undefined }, textByMediaPath };
+  return {
+    ...records,
+    settings: { ...settings, lastBackupAt: undefined, firstUnexportedChangeAt: undefined },
+    textByMediaPath,
+  };
 }
 
 export async function readFileBytes(files: FileStore, path: FilePath): Promise<Uint8Array> {

@@ -31,8 +31,11 @@ export function NotesCard({ text, isSaveConfirmed, failureMessage, onChange, onS
   const { colors } = useTheme();
   const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_EXPANDED_LENGTH);
   const excessLength = text.length - MAX_PERSON_NOTES_LENGTH;
-  const isTooLong = excessLength > 0;
-  const error = isTooLong ? `These notes are ${formatCount(excessLength, 'character')} too long.` : failureMessage;
+  const lengthError =
+    excessLength > 0
+      ? `These notes are ${formatCount(excessLength, 'character')} too long. They’re kept as a draft.`
+      : undefined;
+  const error = failureMessage === undefined ? lengthError : `Not saved. ${failureMessage}`;
   return (
     <Card style={[styles.card, error !== undefined && { borderColor: colors.danger }]}>
       <View style={styles.heading}>
@@ -65,8 +68,8 @@ export function NotesCard({ text, isSaveConfirmed, failureMessage, onChange, onS
           style={styles.input}
         />
       )}
-      <FieldError message={error && `Not saved. ${error}`} />
-      {error !== undefined && !isTooLong && <Button variant="secondary" isCompact label="Try again" onPress={onSave} />}
+      <FieldError message={error} />
+      {failureMessage !== undefined && <Button variant="secondary" isCompact label="Try again" onPress={onSave} />}
     </Card>
   );
 }

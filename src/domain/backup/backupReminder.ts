@@ -2,28 +2,30 @@ import { subDays } from 'date-fns';
 
 import type { Journal } from '../../types/journal';
 import type { Timestamp } from '../../types/time';
-import { listMonthShards } from '../moment/momentQueries';
+import { updateSettings } from '../journal';
+import { toTimestamp } from '../time/timestamps';
 
 const REMINDER_DELAY_DAYS = 30;
 
-/** Whether a record was created or edited after the last export and at least 30 days before `now`. */
-export function isBackupReminderDue(journal: Journal, now: Date): boolean {
-  const { months, people, reels, storyPosters, settings } = journal;
-  const lastBackupMs = settings.lastBackupAt ? Date.parse(settings.lastBackupAt) : -Infinity;
-  const thresholdMs = subDays(now, REMINDER_DELAY_DAYS).getTime();
-  if (lastBackupMs >= thresholdMs) {
-    return false;
-  }
+/** Omits `films`: a film matters only once a moment refers to it, which changes `months`. */
+const TRACKED_COLLECTIONS = ['months', 'people', 'plans', 'reminders', 'reels', 'storyPosters'] as const;
 
-  function isOverdue(changedAt: Timestamp): boolean {
-    const changedAtMs = Date.parse(changedAt);
-    return changedAtMs > lastBackupMs && changedAtMs <= thresholdMs;
-  }
-
+/** Whether a record changed after the last export and at least 30 days before `now`. */
+export function isBackupReminderDue({ settings: { firstUnexportedChangeAt } }: Journal, now: Date): boolean {
   return (
-    [...people, ...reels, ...storyPosters].some((record) => isOverdue(record.createdAt)) ||
-    listMonthShards(months).some(({ moments }) =>
-      moments.some((moment) => isOverdue(moment.createdAt) || isOverdue(moment.updatedAt)),
-    )
+    firstUnexportedChangeAt !== undefined && new Date(firstUnexportedChangeAt) <= subDays(now, REMINDER_DELAY_DAYS)
   );
+}
+
+/** Returns `updatedJournal`, with `firstUnexportedChangeAt` set if this is the first change since the last export. */
+export function recordUnexportedChange(previousJournal: Journal, updatedJournal: Journal, now: Date): Journal {
+  const hasChangedRecords = TRACKED_COLLECTIONS.some((name) => updatedJournal[name] !== previousJournal[name]);
+  return hasChangedRecords && updatedJournal.settings.firstUnexportedChangeAt === undefined
+    ? updateSettings(updatedJournal, { firstUnexportedChangeAt: toTimestamp(now) })
+    : updatedJournal;
+}
+
+/** Records that the backup made at `exportedAt` holds every record of `journal`. */
+export function recordBackup(journal: Journal, exportedAt: Timestamp): Journal {
+  return updateSettings(journal, { lastBackupAt: exportedAt, firstUnexportedChangeAt: undefined });
 }

@@ -9,5 +9,6 @@ export function parseTakenAt({ exifDateTime = '', exifUtcOffset }: Omit<PickedIm
   if (!timestampSchema.safeParse(`${dateAndTime}Z`).success) {
     return undefined;
   }
-  return timestampSchema.safeParse(`${dateAndTime}${exifUtcOffset ?? ''}`).data ?? toTimestamp(new Date(dateAndTime));
+  const candidates = [`${dateAndTime}${exifUtcOffset ?? ''}`, toTimestamp(new Date(dateAndTime))];
+  return candidates.find((candidate) => timestampSchema.safeParse(candidate).success);
 }

@@ -26,8 +26,25 @@ export function createDraft(
 }
 
 export function convertMomentToDraft(moment: Moment, photos: Photo[]): MomentDraft {
-  const { id, type, startAt, endAt, personIds, placeName = '', mood, note = '', filmId } = moment;
-  return { momentId: id, type, startAt, endAt, personIds, placeName, mood, note, photos, filmId };
+  const { id, type, startAt, endAt, personIds, placeName = '', mood, note = '', filmId, updatedAt } = moment;
+  return {
+    momentId: id,
+    baseUpdatedAt: updatedAt,
+    type,
+    startAt,
+    endAt,
+    personIds,
+    placeName,
+    mood,
+    note,
+    photos,
+    filmId,
+  };
+}
+
+/** Whether `savedMoment` was saved after the form of `draft` opened. */
+export function isDraftStale({ baseUpdatedAt }: MomentDraft, savedMoment: Moment): boolean {
+  return baseUpdatedAt === undefined || Date.parse(savedMoment.updatedAt) > Date.parse(baseUpdatedAt);
 }
 
 /** Throws when `draft` is invalid. `createdAt` is that of the moment being edited. */

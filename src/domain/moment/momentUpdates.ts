@@ -16,18 +16,19 @@ export function upsertMoment(journal: Journal, moment: Moment, photos: readonly 
   };
 }
 
-/** Removes the moment, its photo records and every reference to them. */
+/** Removes the moment, its photo records, every reference to them, and its done plan, which no screen would list. */
 export function removeMoment(journal: Journal, momentId: string): Journal {
   const moment = findMoment(journal.months, momentId);
   if (!moment) {
     return journal;
   }
+  const donePlan = journal.plans.find((plan) => plan.momentId === momentId && plan.state === 'done');
   return {
     ...journal,
     months: removeFromMonth(journal.months, moment),
     reels: removePhotosFromReels(journal.reels, moment.photoIds),
     plans: updateRecords(
-      journal.plans,
+      donePlan ? removeRecord(journal.plans, donePlan.id) : journal.plans,
       (plan) => plan.momentId === momentId,
       (plan) => ({ ...plan, momentId: undefined }),
     ),

@@ -4,7 +4,7 @@ import type { Journal } from '../../types/journal';
 import { listMomentsWithPerson } from '../moment/momentQueries';
 import { findById, removeRecord } from '../records';
 import { foldText } from '../textMatching';
-import { replacePerson, updatePerson } from './personUpdates';
+import { getLatestNotes, replacePerson, updatePerson } from './personUpdates';
 
 // A merge moves everything from the `source` person to the `target` person, then removes `source`.
 
@@ -65,7 +65,7 @@ function combinePeople(target: Person, source: Person): Person {
     birthday: includesBirthday(source, target) ? source.birthday : target.birthday,
     photoUri: target.photoUri ?? source.photoUri,
     meetupIntervalDays: target.meetupIntervalDays ?? source.meetupIntervalDays,
-    notes: [...new Set([target.notes.trim(), source.notes.trim()])].filter(Boolean).join('\n\n'),
+    notes: [...new Set([getLatestNotes(target).trim(), getLatestNotes(source).trim()])].filter(Boolean).join('\n\n'),
     createdAt: Date.parse(source.createdAt) < Date.parse(target.createdAt) ? source.createdAt : target.createdAt,
     // A merge never resumes prompts that the user stopped on either record.
     archivedAt: target.archivedAt ?? source.archivedAt,

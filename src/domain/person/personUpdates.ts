@@ -1,3 +1,4 @@
+import { MAX_PERSON_NOTES_LENGTH } from '../../constants/limits';
 import { personSchema, type Person } from '../../types/entities';
 import type { Journal, MonthShards } from '../../types/journal';
 import { removeRecord, updateRecords } from '../records';
@@ -10,6 +11,17 @@ export function updatePerson(journal: Journal, personId: string, changes: Partia
     (person) => personSchema.parse({ ...person, ...changes }),
   );
   return { ...journal, people };
+}
+
+/** Stores `text` as `notes`, or as `notesDraft` while it exceeds their limit. */
+export function updatePersonNotes(journal: Journal, personId: string, text: string): Journal {
+  const changes = text.length > MAX_PERSON_NOTES_LENGTH ? { notesDraft: text } : { notes: text, notesDraft: undefined };
+  return updatePerson(journal, personId, changes);
+}
+
+/** Returns the notes as the user last typed them. */
+export function getLatestNotes({ notes, notesDraft }: Person): string {
+  return notesDraft ?? notes;
 }
 
 /** Removes the person and the reminders about them. Their moments, plans and reels stay, without them. */

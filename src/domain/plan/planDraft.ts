@@ -20,6 +20,8 @@ export interface PlanDraft {
   time: ClockTime;
   /** The `startAt` of the plan being edited. */
   savedStartAt?: Timestamp;
+  /** The `firstStartAt` of the plan being edited. */
+  firstStartAt?: Timestamp;
   /** A reminder takes only the last. */
   personIds: string[];
   alertOffsetMin: AlertOffsetMin;
@@ -30,6 +32,7 @@ export interface PlanDraft {
 
 interface DraftOptions {
   kind: PlanKind;
+  title?: string;
   personId?: string;
   date?: CalendarDate;
 }
@@ -45,7 +48,7 @@ export function createPlanDraft(id: string, options: DraftOptions, now: Date): P
   return {
     kind,
     id,
-    title: '',
+    title: options.title ?? '',
     date,
     time: startsNextHour ? getClockTime(nextHour) : DEFAULT_TIMES[kind],
     personIds: personId ? [personId] : [],
@@ -80,7 +83,18 @@ export function findPlanDraft(journal: Journal, kind: PlanKind, id: string | und
 export function toPlan(draft: PlanDraft): Plan {
   const { id, title, date, time, savedStartAt, personIds, alertOffsetMin, repeatYearly } = draft;
   const startAt = savedStartAt?.startsWith(`${date}T${time}`) ? savedStartAt : toTimestamp(toLocalInstant(date, time));
-  return { id, title, startAt, personIds, alertOffsetMin, repeatYearly, state: 'scheduled' };
+  const firstStartAt = getFirstStartAt(draft);
+  return { id, title, startAt, firstStartAt, personIds, alertOffsetMin, repeatYearly, state: 'scheduled' };
+}
+
+/** A changed date starts a new recurrence. A changed time keeps the day, which can be 29 February. */
+function getFirstStartAt({ date, time, savedStartAt, firstStartAt }: PlanDraft): Timestamp | undefined {
+  if (firstStartAt === undefined || !savedStartAt?.startsWith(date)) {
+    return undefined;
+  }
+  return getClockTime(savedStartAt) === time
+    ? firstStartAt
+    : toTimestamp(toLocalInstant(getCalendarDate(firstStartAt), time));
 }
 
 export function toReminder(draft: PlanDraft): Reminder {

@@ -1,4 +1,4 @@
-import type { Moment, Person, Plan } from '../../types/entities';
+import { planSchema, type Moment, type Person, type Plan } from '../../types/entities';
 import type { Journal } from '../../types/journal';
 import type { Timestamp } from '../../types/time';
 import { memoizeByReference } from '../memoize';
@@ -65,13 +65,20 @@ function findScheduledPlan(journal: Journal, { id, startAt }: PlanOccurrence): P
 
 /** A yearly plan stays scheduled and moves to its next occurrence. */
 function closeOccurrence(plan: Plan, state: 'done' | 'cancelled', now: Date): Plan {
-  return plan.repeatYearly ? { ...plan, startAt: getNextStartAt(plan, now) } : { ...plan, state };
+  if (!plan.repeatYearly) {
+    return { ...plan, state };
+  }
+  return planSchema.parse({
+    ...plan,
+    startAt: getNextStartAt(plan, now),
+    firstStartAt: plan.firstStartAt ?? plan.startAt,
+  });
 }
 
-/** Returns the first yearly recurrence that is later than both `startAt` and today. */
-function getNextStartAt({ startAt }: Plan, now: Date): Timestamp {
-  const date = getCalendarDate(startAt);
+/** Returns the first yearly recurrence that is later than `startAt` and not before today. */
+function getNextStartAt({ startAt, firstStartAt = startAt }: Plan, now: Date): Timestamp {
+  const followingDate = addCalendarDays(getCalendarDate(startAt), 1);
   const today = toCalendarDate(now);
-  const nextDate = getNextYearlyDate(date, addCalendarDays(date > today ? date : today, 1));
-  return moveTimestamp(startAt, nextDate, getClockTime(startAt));
+  const nextDate = getNextYearlyDate(getCalendarDate(firstStartAt), followingDate > today ? followingDate : today);
+  return moveTimestamp(firstStartAt, nextDate, getClockTime(firstStartAt));
 }

@@ -44,7 +44,7 @@ export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
 export function getDateInYear(date: CalendarDate | Birthday, year: number): CalendarDate {
   const monthAndDay = date.slice(-5);
   const isMissingLeapDay = monthAndDay === '02-29' && !isExists(year, 1, 29);
-  return `${year}-${isMissingLeapDay ? '02-28' : monthAndDay}`;
+  return `${String(year).padStart(4, '0')}-${isMissingLeapDay ? '02-28' : monthAndDay}`;
 }
 
 /** Returns the first yearly recurrence of `date` on or after `fromDate`. */

@@ -37,8 +37,8 @@ export function hasStarted({ startAt }: { startAt: Timestamp }, now: Date): bool
  * One from the device's zone gets the offset in force on `date`.
  */
 export function moveTimestamp(timestamp: Timestamp, date: CalendarDate, time: ClockTime): Timestamp {
-  const localInstant = toLocalInstant(getCalendarDate(timestamp), getClockTime(timestamp));
-  const isFromDeviceZone = getUtcOffset(toTimestamp(localInstant)) === getUtcOffset(timestamp);
+  const localTimestamp = toTimestamp(new Date(timestamp));
+  const isFromDeviceZone = localTimestamp.startsWith(`${getCalendarDate(timestamp)}T${getClockTime(timestamp)}`);
   return isFromDeviceZone ? toTimestamp(toLocalInstant(date, time)) : `${date}T${time}:00${getUtcOffset(timestamp)}`;
 }
 

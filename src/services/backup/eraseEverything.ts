@@ -2,7 +2,7 @@ import { EMPTY_JOURNAL } from '../../domain/journal';
 import { CURRENT_REVISION_KEY, isRevisionKey } from '../../stores/storageFormat';
 import { DisplayableError } from '../../types/errors';
 import type { Dependencies } from '../dependencies';
-import { createMediaDirectoryName } from './cleanUp';
+import { createMediaDirectoryName, requestCleanUp } from './cleanUp';
 import { deleteSnapshots } from './snapshot';
 
 /** Deletes the journal, its settings, the draft, the snapshot and every file. Pending alerts follow the journal. */
@@ -13,6 +13,7 @@ export async function eraseEverything(dependencies: Dependencies): Promise<void>
   if (auxiliaryKeys.length > 0) {
     await storage.multiRemove(auxiliaryKeys);
   }
+  await requestCleanUp(dependencies);
   // With a new directory name, the next launch's clean-up completes an erase that is interrupted after this commit.
   await journalStore.replaceJournal({ ...EMPTY_JOURNAL, mediaDirectoryName: createMediaDirectoryName(dependencies) });
   try {

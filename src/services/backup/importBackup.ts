@@ -1,4 +1,5 @@
 import { toJournal } from '../../domain/backup/backupDocument';
+import { recordBackup } from '../../domain/backup/backupReminder';
 import { sumByteCounts } from '../../domain/byteCounts';
 import { updateSettings } from '../../domain/journal';
 import { resolveMediaPath } from '../../domain/mediaPaths';
@@ -9,7 +10,7 @@ import type { Dependencies } from '../dependencies';
 import { assertFreeSpace } from '../freeSpace';
 import { deleteMomentDraft } from '../momentDrafts';
 import { visitArchiveEntries } from './archiveReader';
-import { createMediaDirectoryName, requestCleanUp } from './cleanUp';
+import { cancelCleanUpRequest, createMediaDirectoryName, requestCleanUp } from './cleanUp';
 import type { InspectedBackup } from './inspectBackup';
 import { createProgressTracker } from './progressTracker';
 import { readSnapshot, refreshSnapshot } from './snapshot';
@@ -31,16 +32,15 @@ export async function importBackup(
   assertFreeSpace(dependencies, sumByteCounts(mediaEntries) + DOCUMENT_COPY_COUNT * documentByteCount);
 
   const previousJournal = await getPreviousJournal(dependencies);
-  const journal = updateSettings(toJournal(backup, createMediaDirectoryName(dependencies)), {
-    appLockEnabled: previousJournal.settings.appLockEnabled,
-    lastBackupAt: backup.exportedAt,
-  });
+  const importedJournal = recordBackup(toJournal(backup, createMediaDirectoryName(dependencies)), backup.exportedAt);
+  const journal = updateSettings(importedJournal, { appLockEnabled: previousJournal.settings.appLockEnabled });
 
   await requestCleanUp(dependencies);
   try {
     await extractMediaFiles(files, inspectedBackup, journal, options);
   } catch (error) {
     await files.deleteDirectory(`data/${journal.mediaDirectoryName}`);
+    await cancelCleanUpRequest(dependencies);
     throw error;
   }
   // A rejected commit may still have reached the disk, so both directories stay until the next launch's clean-up.

@@ -1,10 +1,8 @@
 import { backupDocumentSchema, toBackupDocument, toJournal } from '../../domain/backup/backupDocument';
-import { EMPTY_JOURNAL } from '../../domain/journal';
 import { memoizeByReference } from '../../domain/memoize';
 import { createTaskQueue, type EnqueueTask } from '../../domain/taskQueue';
 import { toTimestamp } from '../../domain/time/timestamps';
 import type { JournalStore } from '../../stores/journalStore';
-import { CURRENT_REVISION_KEY } from '../../stores/storageFormat';
 import type { FilePath, FileStore } from '../../types/adapters/fileStore';
 import type { Journal } from '../../types/journal';
 import type { Timestamp } from '../../types/time';
@@ -36,15 +34,14 @@ export async function readSnapshot({ files }: Dependencies): Promise<Snapshot | 
 }
 
 /** Writes a snapshot of the current revision unless one exists, and only then deletes the older ones. */
-export function refreshSnapshot({ files, storage, system, journalStore }: Dependencies): Promise<void> {
+export function refreshSnapshot({ files, journalStore }: Dependencies): Promise<void> {
   const enqueueTask = getSnapshotQueue(journalStore);
   return enqueueTask(async () => {
-    // If storage has reset itself since the last commit, the journal in memory is the only copy.
-    const revisionId = (await storage.getItem(CURRENT_REVISION_KEY)) ?? system.createId();
-    const { status, journal } = journalStore.getState();
-    if (status !== 'ready' || journal === EMPTY_JOURNAL) {
+    const revision = await journalStore.getLatestRevision();
+    if (!revision) {
       return;
     }
+    const { id: revisionId, journal } = revision;
     const currentPath: FilePath = `${SNAPSHOT_DIRECTORY}/${journal.mediaDirectoryName}.${revisionId}.json`;
     const existingPaths = await listSnapshotPaths(files);
     if (!existingPaths.includes(currentPath)) {
