@@ -81,7 +81,8 @@ const styles = StyleSheet.create({
   donut: { width: CHART_SIZE, height: CHART_SIZE, alignItems: 'center', justifyContent: 'center' },
   // A circle's stroke starts at three o'clock.
   ring: { transform: [{ rotate: '-90deg' }] },
-  legend: { flexGrow: 1, flexShrink: 1, gap: 6 },
+  // With `flexShrink`, Yoga would ignore the basis of this only flexible child and never wrap it.
+  legend: { flexGrow: 1, maxWidth: '100%', gap: 6 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   legendLabel: { flex: 1 },
 });
