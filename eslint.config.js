@@ -66,6 +66,12 @@ const HERMES_MISSING_PROPERTIES = [
 const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
 
+/** Props whose behaviour on a phone the preview does not show. */
+const RESTRICTED_PROPS = Object.entries({
+  'aria-live': 'VoiceOver ignores it. Use useAnnouncement.',
+  adjustsFontSizeToFit: 'Phones shrink the text to 4 pt, while the preview ignores it.',
+}).map(([name, message]) => ({ selector: `JSXAttribute[name.name="${name}"]`, message }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results', 'coverage']),
   expoConfig,
@@ -97,7 +103,11 @@ module.exports = defineConfig([
         { paths: ['expo/fetch', 'react-dom', 'react-native-web'], patterns: ['node:*'] },
       ],
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES, ...NETWORK_PROPERTIES],
-      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        ...RESTRICTED_PROPS,
+      ],
     },
   },
   {
