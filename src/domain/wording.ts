@@ -41,14 +41,13 @@ const groupPeopleByShortName = memoizeByReference((people: readonly Person[]) =>
 });
 
 /** Returns "Sam K." for Sam Kim. Returns the full name when it has no last name to abbreviate. */
-function getNameWithInitial(person: Person): string {
+const getNameWithInitial = memoizeByReference((person: Person): string => {
   const shortName = getShortName(person);
   const [initial] = person.name.split(/\s+/).slice(1).at(-1) ?? '';
   return initial && shortName !== person.name && /\p{L}/u.test(initial) ? `${shortName} ${initial}.` : person.name;
-}
+});
 
-/** Returns the shortest of "Sam", "Sam K." and "Sam Kim" that tells `person` apart from the rest of `people`. */
-export function getDistinctName(person: Person, people: readonly Person[]): string {
+function buildDistinctName(person: Person, people: readonly Person[]): string {
   const shortName = getShortName(person);
   const namesakes = (groupPeopleByShortName(people).get(shortName) ?? []).filter(({ id }) => id !== person.id);
   if (namesakes.length === 0) {
@@ -58,9 +57,19 @@ export function getDistinctName(person: Person, people: readonly Person[]): stri
   return namesakes.some((namesake) => getNameWithInitial(namesake) === nameWithInitial) ? person.name : nameWithInitial;
 }
 
-/** Returns "Sam", "Sam and Mia", "Sam, Mia and Ari" or "Sam, Mia and 2 more". */
-export function formatPeople(people: readonly Person[]): string {
-  const getName = (person: Person): string => getDistinctName(person, people);
+/** `buildDistinctName`, memoised by both arguments. */
+const getNameBuilder = memoizeByReference((people: readonly Person[]) =>
+  memoizeByReference((person: Person) => buildDistinctName(person, people)),
+);
+
+/** Returns the shortest of "Sam", "Sam K." and "Sam Kim" that tells `person` apart from the rest of `people`. */
+export function getDistinctName(person: Person, people: readonly Person[]): string {
+  return getNameBuilder(people)(person);
+}
+
+/** Returns "Sam", "Sam and Mia", "Sam, Mia and Ari" or "Sam, Mia and 2 more". Names are distinct in `allPeople`. */
+export function formatPeople(people: readonly Person[], allPeople: readonly Person[] = people): string {
+  const getName = (person: Person): string => getDistinctName(person, allPeople);
   const names =
     people.length > 3 ? [...people.slice(0, 2).map(getName), `${people.length - 2} more`] : people.map(getName);
   return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;

@@ -42,7 +42,6 @@ export function MomentDetailScreen({ navigation, route }: ScreenProps<'MomentDet
       <CoverPhotoLayout photo={details.photos[0]} onOpenPhoto={() => openPhoto(0)} renderHeader={renderHeader}>
         <MomentOverview
           details={details}
-          allPeople={journal.people}
           onOpenPerson={(personId) => navigation.navigate('PersonProfile', { personId })}
           onOpenPhoto={openPhoto}
         />

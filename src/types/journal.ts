@@ -33,6 +33,8 @@ export interface Journal {
 export interface MomentDetails {
   moment: Moment;
   people: Person[];
+  /** Everyone in the journal, from whom the names of `people` must be distinct. */
+  allPeople: readonly Person[];
   photos: Photo[];
   film: Film | undefined;
 }

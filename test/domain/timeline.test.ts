@@ -1,7 +1,13 @@
+import { formatDaySummary } from '../../src/domain/moment/momentWording';
 import { formatWeekGap, listOngoingMoments } from '../../src/domain/moment/ongoingMoments';
-import { countWeeksBetween, listTimelineDays, listTimelineWeeks } from '../../src/domain/moment/timeline';
+import {
+  countWeeksBetween,
+  getTimelineDay,
+  listTimelineDays,
+  listTimelineWeeks,
+} from '../../src/domain/moment/timeline';
 import { createDateFormatter } from '../../src/domain/time/dateFormatter';
-import { buildJournal, buildMoment } from '../support/builders';
+import { buildJournal, buildMoment, buildPerson } from '../support/builders';
 import { setTimeZone } from '../support/timeZone';
 
 const SUNDAY = 0;
@@ -60,6 +66,13 @@ it('counts whole empty weeks across a daylight saving change', () => {
   setTimeZone('Europe/Madrid');
 
   expect(countWeeksBetween('2026-10-12', '2026-11-09')).toBe(3);
+});
+
+it('adds the last initial in a day row when the journal has another person with that first name', () => {
+  const people = [buildPerson({ id: 'kim', name: 'Sam Kim' }), buildPerson({ name: 'Sam Ortiz' })];
+  const journal = buildJournal({ people, moments: [buildMoment({ personIds: ['kim'] })] });
+
+  expect(formatDaySummary(getTimelineDay(journal, '2027-01-08').moments).title).toBe('Sam K.');
 });
 
 describe('a moment of several days', () => {

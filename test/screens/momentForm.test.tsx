@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listMoments } from '../../src/domain/moment/momentQueries';
 import { buildMoment, buildPerson } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { readStoredJournal } from '../support/device';
 import {
   advanceTime,
@@ -269,6 +270,21 @@ describe('after the app is killed', () => {
     await relaunchApp(device);
 
     expect(screen.getByText('1 of 20')).toBeOnTheScreen();
+  });
+
+  it('restores the draft above a form that was opened before it was read', async () => {
+    const device = await openDinnerForm();
+    await enterText('Note', 'Every dessert');
+    const { getItem } = device.storage;
+    const readDelay = createDeferred<void>();
+    device.storage.getItem = (key) => getItem(key).finally(() => key === 'momentDraft' && readDelay.promise);
+    await relaunchApp(device);
+    await pressButton('Log your first');
+
+    readDelay.resolve();
+    await advanceTime();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Every dessert');
   });
 
   it('does not reopen a form that was saved', async () => {

@@ -7,7 +7,6 @@ import { formatMomentPeriod, formatMomentTitle, MOOD_LABELS } from '../../domain
 import { formatCount, getDistinctName } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import { useIsLargeText } from '../../theme/textSize';
-import type { Person } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -24,17 +23,16 @@ import { PhotoGrid } from './PhotoGrid';
 
 interface MomentOverviewProps {
   details: MomentDetails;
-  allPeople: readonly Person[];
   onOpenPerson: (personId: string) => void;
   onOpenPhoto: (photoIndex: number) => void;
 }
 
 /** Every field of a moment. */
-export function MomentOverview({ details, allPeople, onOpenPerson, onOpenPhoto }: MomentOverviewProps): ReactNode {
+export function MomentOverview({ details, onOpenPerson, onOpenPhoto }: MomentOverviewProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
   const isLargeText = useIsLargeText();
-  const { moment, people, photos, film } = details;
+  const { moment, people, allPeople, photos, film } = details;
   const { mood, placeName, note } = moment;
   return (
     <View style={styles.overview}>

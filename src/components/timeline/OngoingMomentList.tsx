@@ -18,13 +18,13 @@ interface OngoingMomentListProps {
 export function OngoingMomentList({ date, moments, onOpenMoment }: OngoingMomentListProps): ReactNode {
   return (
     <RowGroup>
-      {moments.map(({ moment, people }) => (
+      {moments.map((details) => (
         <ListRow
-          key={moment.id}
-          leading={<MomentTypeBadge type={moment.type} size={40} />}
-          title={formatMomentTitle({ moment, people })}
-          subtitle={joinDetails(formatMomentDayNumber(moment, date), moment.placeName)}
-          onPress={() => onOpenMoment(moment.id)}
+          key={details.moment.id}
+          leading={<MomentTypeBadge type={details.moment.type} size={40} />}
+          title={formatMomentTitle(details)}
+          subtitle={joinDetails(formatMomentDayNumber(details.moment, date), details.moment.placeName)}
+          onPress={() => onOpenMoment(details.moment.id)}
         />
       ))}
     </RowGroup>

@@ -53,7 +53,7 @@ export function TimelineWeek(props: TimelineWeekProps): ReactNode {
           <TimelineDayRow
             key={dayIndex}
             day={day}
-            ongoingMoment={listOngoingMoments(day.date)[0]}
+            ongoingMoment={day.moments.length === 0 ? listOngoingMoments(day.date)[0] : undefined}
             onPress={() => onOpenDay(day.date)}
           />
         ))}

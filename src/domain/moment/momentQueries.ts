@@ -74,6 +74,7 @@ export function getMomentDetails(journal: Journal, moment: Moment): MomentDetail
   return {
     moment,
     people: findByIds(journal.people, moment.personIds),
+    allPeople: journal.people,
     photos: listMomentPhotos(journal.months, moment),
     film: findById(journal.films, moment.filmId),
   };

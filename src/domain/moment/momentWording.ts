@@ -26,9 +26,9 @@ export const MOMENT_TYPE_TITLES: Record<MomentType, string> = {
 };
 
 /** Returns "Dinner with Sam and Mia", or "Dinner" when there are no people. */
-export function formatMomentTitle({ moment, people }: Pick<MomentDetails, 'moment' | 'people'>): string {
+export function formatMomentTitle({ moment, people, allPeople }: MomentDetails): string {
   const typeTitle = MOMENT_TYPE_TITLES[moment.type];
-  return people.length === 0 ? typeTitle : `${typeTitle} with ${formatPeople(people)}`;
+  return people.length === 0 ? typeTitle : `${typeTitle} with ${formatPeople(people, allPeople)}`;
 }
 
 /** Returns the one detail that best identifies a moment in a row: its film, its place or the start of its note. */
@@ -42,7 +42,7 @@ export function formatDaySummary(moments: readonly MomentDetails[]): { title: st
   const typeTitles = [...new Set(moments.map(({ moment }) => MOMENT_TYPE_TITLES[moment.type]))];
   const [firstMoment] = moments;
   return {
-    title: people.length > 0 ? formatPeople(people) : typeTitles.join(', '),
+    title: people.length > 0 ? formatPeople(people, firstMoment?.allPeople) : typeTitles.join(', '),
     subtitle:
       firstMoment && moments.length === 1 ? formatMomentSummary(firstMoment) : formatCount(moments.length, 'moment'),
   };

@@ -25,11 +25,14 @@ export function formatNameAndNickname({ name, nickname }: Person): string {
 }
 
 /** Names the matching people first, because a long list ends in "and 3 more". */
-function formatResultTitle({ moment, people }: MomentDetails, terms: readonly string[]): string {
+function formatResultTitle(details: MomentDetails, terms: readonly string[]): string {
+  const { moment, people, allPeople } = details;
   const matchingPeople = people.filter((person) => containsAnyTerm(formatNameAndNickname(person), terms));
   const orderedPeople = [...new Set([...matchingPeople, ...people])];
   const isTypeShown = people.length === 0 || containsAnyTerm(getSearchableTypeTitle(moment.type), terms);
-  return isTypeShown ? formatMomentTitle({ moment, people: orderedPeople }) : formatPeople(orderedPeople);
+  return isTypeShown
+    ? formatMomentTitle({ ...details, people: orderedPeople })
+    : formatPeople(orderedPeople, allPeople);
 }
 
 /** Returns those of the film, place and note that match, or else the first one that the moment has. */
