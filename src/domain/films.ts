@@ -20,7 +20,9 @@ export function findTypedFilm(films: readonly Film[], title: string): Film | und
   return films.find((film) => film.title === title && film.year === undefined && film.posterLocalUri === undefined);
 }
 
-const listFilmIds = memoizeByReference((month: MonthShard) => month.moments.flatMap((moment) => moment.filmId ?? []));
+const listFilmIds = memoizeByReference((month: MonthShard) => [
+  ...new Set(month.moments.map((moment) => moment.filmId)),
+]);
 
 /** Returns `journal` itself when a moment refers to every film. */
 export function removeUnusedFilms(journal: Journal): Journal {
