@@ -43,6 +43,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         data={photos}
         horizontal
         pagingEnabled
+        tabIndex={0}
         scrollEnabled={!isZoomed}
         showsHorizontalScrollIndicator={false}
         initialScrollIndex={route.params.photoIndex}

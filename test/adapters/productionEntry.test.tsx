@@ -26,6 +26,9 @@ jest.mock('../../src/adapters/deviceNotifications', () => ({
   createDeviceNotifications: jest.requireActual('../../dev/fakes/fakeNotifications').createFakeNotifications,
 }));
 jest.mock('../../src/adapters/deviceReelEncoder', () => ({ createDeviceReelEncoder: jest.fn() }));
+jest.mock('@zip.js/zip.js/lib/zip-core-native.js', () => {
+  throw new Error('zip.js must not be evaluated at launch');
+});
 
 afterEach(() => {
   delete process.env.EXPO_PUBLIC_TMDB_TOKEN;

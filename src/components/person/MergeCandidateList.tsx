@@ -6,6 +6,7 @@ import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
 import { filterPeople, sortPeopleByName } from '../../domain/person/people';
 import { listMergeCandidates } from '../../domain/person/personMerge';
 import { SPACING } from '../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';
 import { AppText } from '../common/AppText';
@@ -29,7 +30,9 @@ export function MergeCandidateList({ journal, person, onSelect }: MergeCandidate
   return (
     <>
       <View style={styles.header}>
-        <AppText color="textMuted">Is {person.name} in your journal twice? Choose the other entry.</AppText>
+        <AppText color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          Is {person.name} in your journal twice? Choose the other entry.
+        </AppText>
         <SearchField label="Search people" value={query} onChangeText={setQuery} />
       </View>
       <ScreenList
