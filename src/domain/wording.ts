@@ -27,7 +27,7 @@ export function getShortName({ name, nickname }: Pick<Person, 'name' | 'nickname
   if (nickname) {
     return nickname;
   }
-  const [firstWord = name] = name.split(/\s+/);
+  const [firstWord = name] = name.split(/\s+/, 1);
   return /^(mr|mrs|ms|dr|aunt|auntie|uncle|grandma|grandpa|the|.*\.)$/i.test(firstWord) ? name : firstWord;
 }
 
@@ -35,7 +35,9 @@ const groupPeopleByShortName = memoizeByReference((people: readonly Person[]) =>
   const groups = new Map<string, Person[]>();
   for (const person of people) {
     const shortName = getShortName(person);
-    groups.set(shortName, [...(groups.get(shortName) ?? []), person]);
+    const group = groups.get(shortName) ?? [];
+    group.push(person);
+    groups.set(shortName, group);
   }
   return groups;
 });

@@ -9,14 +9,11 @@ const EMPTY_INDEX: MomentsByPersonId = new Map();
 
 /** Returns `index` plus the people whose first moment is in `month`. */
 function extendIndex(index: MomentsByPersonId, month: MonthShard): MomentsByPersonId {
+  const isNewPerson = (personId: string): boolean => !index.has(personId);
   const additions = new Map<string, Moment>();
   // Moments are newest first, so the last one written for a person is their earliest.
-  for (const moment of month.moments) {
-    for (const personId of moment.personIds) {
-      if (!index.has(personId)) {
-        additions.set(personId, moment);
-      }
-    }
+  for (const moment of month.moments.filter(({ personIds }) => personIds.some(isNewPerson))) {
+    moment.personIds.filter(isNewPerson).forEach((personId) => additions.set(personId, moment));
   }
   if (additions.size === 0) {
     return index;
