@@ -11,6 +11,8 @@ export type PermissionName = 'notificationPermission' | 'contactsPermission' | '
 export interface DevSettings extends Record<PermissionName, PermissionStatus> {
   filmSourceMode: FilmSourceMode;
   hasScreenLock: boolean;
+  /** The system text size, where 1 is 100%. */
+  fontScale: number;
   /** `low` fails free-space checks. `full` also fails every write. */
   storageLevel: 'normal' | 'low' | 'full';
 }
@@ -21,5 +23,6 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
   contactsPermission: 'undetermined',
   photoLibraryPermission: 'undetermined',
   hasScreenLock: true,
+  fontScale: 1,
   storageLevel: 'normal',
 };

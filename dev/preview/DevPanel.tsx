@@ -57,6 +57,7 @@ export function DevPanel({ onRestart }: DevPanelProps): ReactElement {
           }}
         />
         <SettingSelect label="Storage" name="storageLevel" options={{ Normal: 'normal', Low: 'low', Full: 'full' }} />
+        <SettingSelect label="Text size" name="fontScale" options={{ '100%': 1, '135%': 1.35, '200%': 2 }} />
         <SettingSelect label="Passcode" name="hasScreenLock" options={{ Set: true, 'Not set': false }} />
       </section>
       <section>

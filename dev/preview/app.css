@@ -11,6 +11,16 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Yoga lets text shrink below the width of its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
+:focus-visible {
+  outline: 2px solid light-dark(#8b9d83, #7c9173);
+  outline-offset: 2px;
+}
+
 input:read-write,
 textarea {
   outline: none;
@@ -72,4 +82,19 @@ html.framed {
 
 html.framed div[style*='safe-area-inset'] {
   padding: var(--safe-area-top) 0 28px !important;
+}
+
+/*
+ * A covered screen keeps its layout on a phone. Under the web stack's `display: none`, a list would measure every row
+ * as 0 px high and mount all of them.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Reels are silent, and a phone's player has no browser menu. */
+video::-webkit-media-controls-mute-button,
+video::-webkit-media-controls-fullscreen-button {
+  display: none;
 }

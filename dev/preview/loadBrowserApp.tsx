@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { App } from '../../src/App';
 import { loadBrowserAdapters } from '../browser/browserAdapters';
 import { DEV_SETTINGS_KEY } from '../browser/devSettings';
+import { emulateFontScale } from '../browser/emulateFontScale';
 import { SystemOverlays } from '../browser/overlays/SystemOverlays';
 import { prepareJournal } from './previewJournal';
 import { isFramedApp, takeJournalParameter } from './previewUrl';
@@ -29,6 +30,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
 
   document.documentElement.classList.toggle('framed', isFramedApp());
   window.addEventListener('storage', resumeAppAfterSettingChange);
+  emulateFontScale();
   const adapters = await loadBrowserAdapters();
   await prepareJournal(adapters, journalName);
 

@@ -17,7 +17,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
     <Screen title="Privacy" exitButton="back">
       <ScrollContent>
         <Banner
-          icon="shield-checkmark"
+          icon="shield-checkmark-outline"
           title="Your journal stays on this phone"
           message="Fondly has no account, no servers, no adverts and no tracking."
         />
@@ -62,7 +62,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
         </Section>
         <Button
           label="Export backup"
-          icon="archive-outline"
+          icon="share-outline"
           variant="secondary"
           onPress={() => navigation.navigate('BackupExport')}
         />

@@ -49,9 +49,9 @@ export function YearInReviewScreen({ navigation }: ScreenProps<'YearInReview'>):
           <EmptyState
             icons={['people', 'sparkles', 'calendar']}
             title="Your year starts here"
-            message="Add a moment and watch your days, people and places fill this page."
+            message="Log a moment and watch your days, people and places fill this page."
           >
-            <Button label="Add a moment" icon="add" onPress={() => navigation.navigate('MomentEdit', {})} />
+            <Button label="Log a moment" onPress={() => navigation.navigate('MomentEdit', {})} />
           </EmptyState>
         ) : (
           <Fragment key={year}>

@@ -21,5 +21,11 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Upper bound of the system text scale. */
+export const MAX_FONT_SCALE = 2;
+
+/** Headings start large, so they scale less than body text and still stay larger than it. */
+export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = { heading: 1.65, title: 1.4 };
+
 /** Upper bound of the system text scale where the width is fixed: bars, week strips and date columns. */
 export const COMPACT_FONT_SCALE = 1.3;

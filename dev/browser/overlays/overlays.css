@@ -2,7 +2,7 @@
   --system-surface: light-dark(#fbfbfd, #242426);
   --system-fill: light-dark(#ebebef, #3a3a3c);
   --system-text-muted: light-dark(#5c5c62, #b4b4ba);
-  --system-tint: light-dark(#0a60d0, #78b6ff);
+  --system-tint: light-dark(#4f6648, #a3b899);
   --system-danger: light-dark(#c4211a, #ff9089);
 
   position: fixed;

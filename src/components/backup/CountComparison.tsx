@@ -27,7 +27,7 @@ export function CountComparison({ backupCounts, currentCounts }: CountComparison
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        <Cells label="" currentText={currentCounts && 'This phone'} backupText="Backup" />
+        <Cells label="" currentText={currentCounts && 'Now'} backupText="Backup" />
       </View>
       {ROWS.map(({ countName, label }) => {
         const backupText = backupCounts[countName].toLocaleString(languageTag);
@@ -56,11 +56,21 @@ function Cells({ label, currentText, backupText }: CellsProps): ReactNode {
         {label}
       </AppText>
       {currentText !== undefined && (
-        <AppText variant="label" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.count}>
+        <AppText
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.currentCount}
+        >
           {currentText}
         </AppText>
       )}
-      <AppText variant="labelStrong" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.count}>
+      <AppText
+        variant="labelStrong"
+        color="accent"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.backupCount}
+      >
         {backupText}
       </AppText>
     </>
@@ -69,6 +79,7 @@ function Cells({ label, currentText, backupText }: CellsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
-  label: { flex: 3 },
-  count: { flex: 2, textAlign: 'right' },
+  label: { flex: 2 },
+  currentCount: { flex: 1.2, textAlign: 'right' },
+  backupCount: { flex: 1.5, textAlign: 'right' },
 });

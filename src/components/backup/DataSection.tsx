@@ -54,7 +54,7 @@ export function DataSection({
         <ListRow icon="share-outline" title="Export backup" subtitle={lastExportText} onPress={onOpenExport} />
         <ListRow icon="download-outline" title="Import backup" onPress={onOpenImport} />
         <Touchable label={sizeText ? `Storage used, ${sizeText}` : 'Storage used'} onPress={onOpenStorage}>
-          <StorageRow icon="server" title="Storage used" sizeText={sizeText}>
+          <StorageRow icon="server-outline" title="Storage used" sizeText={sizeText}>
             <View style={styles.bar}>
               <StorageBar usage={usage} height={8} />
             </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorPair } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
 
@@ -18,9 +19,10 @@ interface StorageRowProps {
 
 /** A row whose size moves below its title when the text is large. */
 export function StorageRow({ icon, colorPair, title, sizeText, children }: StorageRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <IconBadge icon={icon} colorPair={colorPair} />
+      {!isLargeText && <IconBadge icon={icon} colorPair={colorPair} />}
       <View style={styles.content}>
         <View style={styles.heading}>
           <AppText variant="bodyStrong">{title}</AppText>

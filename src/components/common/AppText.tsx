@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALES, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
 
 export type TextColor = 'text' | 'textMuted' | 'accent' | 'onAccent' | 'danger' | 'onMedia';
 
@@ -22,6 +22,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[styles.text, TEXT_VARIANTS[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />

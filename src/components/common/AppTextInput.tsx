@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
-import { TEXT_VARIANTS } from '../../theme/typography';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
@@ -15,6 +15,7 @@ export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps)
   return (
     <TextInput
       accessibilityLabel={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accentSoft}
       // A multiline input grows with its text, so that the enclosing scroll view can follow the caret.

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
 
 interface BannerProps {
@@ -19,12 +21,10 @@ interface BannerProps {
 /** An inline notice, such as a refused permission. */
 export function Banner({ icon, title, message, isError, children }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: isError ? colors.dangerTint : colors.accentTint }]}
-    >
-      <Icon name={icon} size={22} color={isError ? colors.danger : colors.accent} />
+    <FadeInView style={[styles.banner, { backgroundColor: isError ? colors.dangerTint : colors.accentTint }]}>
+      {!isLargeText && <Icon name={icon} size={22} color={isError ? colors.danger : colors.accent} />}
       <View style={styles.content}>
         <AppText variant="bodyStrong">{title}</AppText>
         {message !== undefined && (
@@ -34,7 +34,7 @@ export function Banner({ icon, title, message, isError, children }: BannerProps)
         )}
         {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
-    </View>
+    </FadeInView>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsAppLocked } from '../../contexts/AppLockContext';
@@ -25,13 +26,14 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
   const insets = useSafeAreaInsets();
   // On Android the sheet is its own window, which can draw a frame before the lock screen does.
   const isAppLocked = useIsAppLocked();
+  const isMotionReduced = useReducedMotion();
   const sizeStyle = isFullHeight ? styles.fullHeight : { paddingBottom: insets.bottom + SPACING.lg };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -49,7 +51,7 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
         <View
           collapsable={false}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, sizeStyle, { backgroundColor: colors.background }]}
+          style={[styles.sheet, sizeStyle, { backgroundColor: colors.background, borderColor: colors.border }]}
         >
           <ScreenHeader
             title={title}
@@ -66,5 +68,5 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
 const styles = StyleSheet.create({
   fullHeight: { flex: 1 },
   hidden: { opacity: 0 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  sheet: { flexShrink: 1, borderTopWidth: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
 });

@@ -5,6 +5,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { Colors } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText, type TextColor } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -17,6 +18,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: TextColor; background?
   danger: { foreground: 'danger', background: 'dangerTint' },
   text: { foreground: 'accent' },
 };
+
+/** Keeps a bar of buttons from covering a small screen. */
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 interface ButtonProps {
   label: string;
@@ -43,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -53,8 +58,14 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} color={colors[foreground]} />}
-      <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={foreground} isCentered style={styles.label}>
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={colors[foreground]} />}
+      <AppText
+        variant={isCompact ? 'labelStrong' : 'bodyStrong'}
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

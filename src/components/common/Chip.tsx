@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -13,6 +14,8 @@ interface ChipProps {
   leading?: ReactNode;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** Marks a chip that opens a list of options. */
+  hasChevron?: boolean;
   /** Without it the chip is a static tag. */
   onPress?: () => void;
 }
@@ -23,6 +26,7 @@ export function Chip({
   leading,
   role = 'button',
   isSelected = false,
+  hasChevron,
   onPress,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
@@ -30,7 +34,9 @@ export function Chip({
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   const content = (
-    <View style={[styles.chip, colorStyle, leading !== undefined && styles.withLeading]}>
+    <View
+      style={[styles.chip, colorStyle, leading !== undefined && styles.withLeading, hasChevron && styles.withChevron]}
+    >
       {leading}
       <AppText
         variant={isSelected ? 'labelStrong' : 'label'}
@@ -39,6 +45,7 @@ export function Chip({
       >
         {label}
       </AppText>
+      {hasChevron && <Icon name="chevron-down" size={14} color={isSelected ? colors.accent : colors.textMuted} />}
     </View>
   );
 
@@ -76,6 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   withLeading: { paddingLeft: 6 },
+  withChevron: { gap: 3, paddingRight: 10 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
 import { FannedCards, type FannedIcons } from './FannedCards';
 
 interface EmptyStateProps {
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 /** The illustration, sentence and action of an empty or error state. */
 export function EmptyState({ icons, title, message, children }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.emptyState}>
+    <FadeInView style={styles.emptyState}>
       <FannedCards icons={icons} />
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>
@@ -27,7 +28,7 @@ export function EmptyState({ icons, title, message, children }: EmptyStateProps)
         </AppText>
       </View>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </FadeInView>
   );
 }
 

@@ -5,15 +5,20 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorPair } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
 /** Left, centre and right. */
 export type FannedIcons = readonly [IconName, IconName, IconName];
 
-/** The app's illustration: three overlapping cards, each with an icon. */
+/** The app's illustration: three overlapping cards, each with an icon. Large text needs its space. */
 export function FannedCards({ icons: [leftIcon, centerIcon, rightIcon] }: { icons: FannedIcons }): ReactNode {
   const { momentColors } = useTheme();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return null;
+  }
   return (
     <View aria-hidden style={styles.illustration}>
       <IconCard icon={leftIcon} colorPair={momentColors.coffee} style={styles.left} />
@@ -42,11 +47,11 @@ function IconCard({ icon, colorPair, style }: IconCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 240, height: 160, alignSelf: 'center' },
+  illustration: { width: 268, height: 160, alignSelf: 'center' },
   card: { position: 'absolute', width: 98, height: 126, gap: 10, padding: SPACING.sm, borderRadius: RADIUS.control },
   left: { left: 12, top: 22, transform: [{ rotate: '-12deg' }] },
   right: { right: 12, top: 18, transform: [{ rotate: '11deg' }] },
-  center: { left: 71, top: 0, transform: [{ rotate: '-1deg' }] },
+  center: { left: 85, top: 0, transform: [{ rotate: '-1deg' }] },
   picture: { height: 86, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.small },
   captionLine: { width: 52, height: 6, borderRadius: 3 },
 });

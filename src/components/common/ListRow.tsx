@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -17,15 +18,27 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A row with `onPress` defaults to a chevron. It must not hold a control then. */
   trailing?: ReactNode;
+  /** Lets `trailing` move below large text. */
+  canTrailingWrap?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, leading, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  canTrailingWrap,
+  onPress,
+}: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const isWrapping = isLargeText && canTrailingWrap;
   const content = (
     <>
-      {icon ? <IconBadge icon={icon} /> : leading}
-      <View style={styles.texts}>
+      {!isLargeText && (icon ? <IconBadge icon={icon} /> : leading)}
+      <View style={isWrapping ? styles.intrinsicTexts : styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="label" color="textMuted">
@@ -38,7 +51,7 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress }: L
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, isWrapping && styles.wrappingRow]}>{content}</View>;
   }
   return (
     <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
@@ -50,4 +63,6 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress }: L
 const styles = StyleSheet.create({
   row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   texts: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
+  intrinsicTexts: { flexGrow: 1, maxWidth: '100%' },
 });

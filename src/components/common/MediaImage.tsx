@@ -2,8 +2,10 @@ import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useReducedMotion } from 'react-native-reanimated';
 import { useMedia } from '../../contexts/MediaContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { TRANSITION_DURATION_MS } from '../../theme/layout';
 import { Icon } from './Icon';
 
 interface MediaImageProps {
@@ -12,13 +14,23 @@ interface MediaImageProps {
   contentFit?: ImageContentFit;
   /** Shown when the file is missing or unreadable. Defaults to a "Photo unavailable" placeholder. */
   fallback?: ReactNode;
+  /** Fades the image in. Suits a full-size photo, which takes several frames to decode. */
+  hasFade?: boolean;
   onError?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Decorative: the enclosing control carries the label. */
-export function MediaImage({ mediaPath, contentFit = 'cover', fallback, onError, style }: MediaImageProps): ReactNode {
+export function MediaImage({
+  mediaPath,
+  contentFit = 'cover',
+  fallback,
+  hasFade,
+  onError,
+  style,
+}: MediaImageProps): ReactNode {
   const uri = useMedia().getMediaUri(mediaPath);
+  const isMotionReduced = useReducedMotion();
   // The failure is tied to its URI, because a list recycles this component for other images.
   const [failedUri, setFailedUri] = useState<string>();
 
@@ -38,6 +50,7 @@ export function MediaImage({ mediaPath, contentFit = 'cover', fallback, onError,
           // The default policy would copy private photos into a disk cache that outlives them.
           cachePolicy="memory"
           contentFit={contentFit}
+          transition={hasFade && !isMotionReduced ? TRANSITION_DURATION_MS : undefined}
           accessibilityLabel=""
           onError={handleError}
           style={styles.fill}

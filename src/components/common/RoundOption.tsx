@@ -5,6 +5,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
+import { SelectionScale } from './SelectionScale';
 import { Touchable } from './Touchable';
 
 export const ROUND_OPTION_SIZE = 46;
@@ -24,7 +25,9 @@ export function RoundOption({ role, label, caption, isSelected, onPress, childre
   const { colors } = useTheme();
   return (
     <Touchable role={role} label={label} aria-checked={isSelected} onPress={onPress} style={styles.option}>
-      <View style={[styles.ring, { borderColor: isSelected ? colors.accent : colors.background }]}>{children}</View>
+      <SelectionScale isSelected={isSelected} selectedScale={1.03}>
+        <View style={[styles.ring, { borderColor: isSelected ? colors.accent : colors.background }]}>{children}</View>
+      </SelectionScale>
       <AppText
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'accent' : 'textMuted'}

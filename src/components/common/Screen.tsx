@@ -42,6 +42,7 @@ export function Screen({ title, exitButton, leading, trailing, hasArtwork, child
         title={title}
         leading={exitButton ? <ExitButton kind={exitButton} /> : leading}
         trailing={trailing}
+        hasNarrowSides={exitButton !== 'cancel'}
       />
       {children}
     </View>

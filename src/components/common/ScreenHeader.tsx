@@ -13,12 +13,15 @@ interface ScreenHeaderProps {
   titleColor?: TextColor;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Gives the title the space that is otherwise reserved for "Cancel". */
+  hasNarrowSides?: boolean;
 }
 
-export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, titleColor, leading, trailing, hasNarrowSides }: ScreenHeaderProps): ReactNode {
+  const sideStyle = [styles.side, hasNarrowSides && styles.narrowSide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+      <View style={sideStyle}>{leading}</View>
       {title !== undefined && (
         <AppText
           role="heading"
@@ -31,7 +34,7 @@ export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHea
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
@@ -39,6 +42,7 @@ export function ScreenHeader({ title, titleColor, leading, trailing }: ScreenHea
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 82, flexDirection: 'row', alignItems: 'center' },
+  narrowSide: { flexBasis: 58 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, marginHorizontal: 2, fontSize: 17 },
 });

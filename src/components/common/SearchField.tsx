@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -20,6 +21,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
       <AppTextInput
         placeholder={inputProps.label}
         autoCorrect={false}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         returnKeyType="search"
         {...inputProps}
         style={styles.input}

@@ -21,6 +21,7 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, isDisabled }
       title={title}
       subtitle={subtitle}
       icon={icon}
+      canTrailingWrap
       trailing={
         <Switch
           accessibilityLabel={title}

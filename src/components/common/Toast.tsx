@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ToastContent } from '../../contexts/ToastContext';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/layout';
-import { FADE_IN } from '../../theme/motion';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FadeInView } from './FadeInView';
 import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -21,16 +20,13 @@ export function Toast({ message, actionLabel, onAction }: ToastContent): ReactNo
   useAnnouncement(message);
   return (
     <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View
-        entering={FADE_IN}
-        style={[styles.toast, { backgroundColor: colors.accentTint, borderColor: colors.accentSoft }]}
-      >
+      <FadeInView style={[styles.toast, { backgroundColor: colors.accentTint, borderColor: colors.accentSoft }]}>
         <Icon name="checkmark-circle" size={20} color={colors.accent} />
         <AppText variant="label" style={styles.message}>
           {message}
         </AppText>
         <Button variant="text" isCompact label={actionLabel} onPress={onAction} />
-      </Animated.View>
+      </FadeInView>
     </View>
   );
 }

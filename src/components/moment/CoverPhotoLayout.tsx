@@ -48,7 +48,7 @@ export function CoverPhotoLayout({ photo, onOpenPhoto, renderHeader, children }:
         <View style={[styles.cover, { height: coverHeight }]}>
           {photo ? (
             <Touchable label="View photos" onPress={onOpenPhoto} style={styles.fill}>
-              <MediaImage mediaPath={photo.localUri} style={styles.fill} />
+              <MediaImage hasFade mediaPath={photo.localUri} style={styles.fill} />
               <LinearGradient
                 colors={[colors.scrim, colors.clearScrim]}
                 style={[styles.statusBarScrim, { height: insets.top * 2 }]}

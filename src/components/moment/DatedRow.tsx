@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { MomentType, Photo } from '../../types/entities';
 import { AppText } from '../common/AppText';
 import { PhotoThumbnail } from '../common/PhotoThumbnail';
 import { Touchable } from '../common/Touchable';
-import { MomentTypeBadge } from './MomentTypeBadge';
-
-/** Below this window width, in units of the text size, two badges side by side would crowd out the title. */
-const MIN_WIDTH_FOR_TWO_BADGES = 360;
-const MAX_BADGE_COUNT = 4;
+import { MomentTypeBadges } from './MomentTypeBadges';
 
 interface DatedRowProps {
   /** What a screen reader says for the whole row. It must spell out the date. */
@@ -24,6 +21,7 @@ interface DatedRowProps {
   isToday?: boolean;
   types: readonly MomentType[];
   title: ReactNode;
+  /** A string is spoken after `label`. Any other subtitle must be part of `label`. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   photo?: Photo;
@@ -34,11 +32,17 @@ interface DatedRowProps {
 export function DatedRow(props: DatedRowProps): ReactNode {
   const { label, dateCaption, dayOfMonth, year, isToday, types, title, subtitle, subtitleLineCount, photo, onPress } =
     props;
-  const { width, fontScale } = useWindowDimensions();
-  const fullSizeBadgeCount = width / fontScale >= MIN_WIDTH_FOR_TWO_BADGES ? 2 : 1;
-  const hasSmallBadges = types.length > fullSizeBadgeCount;
+  const isLargeText = useIsLargeText();
+
+  const hint = typeof subtitle === 'string' ? subtitle : undefined;
+  const thumbnail = photo && <PhotoThumbnail photo={photo} style={styles.thumbnail} />;
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.row, isLargeText && styles.wrappingRow]}
+    >
       <View aria-hidden style={styles.date}>
         <AppText
           variant={isToday ? 'captionStrong' : 'caption'}
@@ -56,31 +60,34 @@ export function DatedRow(props: DatedRowProps): ReactNode {
           </AppText>
         )}
       </View>
-      <View style={[styles.badges, hasSmallBadges && styles.smallBadges]}>
-        {types.slice(0, MAX_BADGE_COUNT).map((type, index) => (
-          <MomentTypeBadge key={index} type={type} size={hasSmallBadges ? 21 : 32} />
-        ))}
-      </View>
-      <View style={styles.texts}>
+      <MomentTypeBadges types={types} />
+      {isLargeText && thumbnail}
+      <View style={isLargeText ? styles.fullWidthTexts : styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="label" color="textMuted" numberOfLines={subtitleLineCount ?? 1}>
+          <AppText
+            aria-hidden={hint !== undefined}
+            variant="label"
+            color="textMuted"
+            numberOfLines={subtitleLineCount ?? 1}
+          >
             {subtitle}
           </AppText>
         )}
       </View>
-      {photo && <PhotoThumbnail photo={photo} style={styles.thumbnail} />}
+      {!isLargeText && thumbnail}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 10 },
   date: { minWidth: 36, alignItems: 'center' },
-  badges: { flexDirection: 'row', gap: SPACING.xs },
-  smallBadges: { width: 44, flexWrap: 'wrap', gap: 2 },
+
   texts: { flex: 1 },
-  thumbnail: { width: 44, height: 44, borderRadius: RADIUS.small },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  fullWidthTexts: { width: '100%' },
+  thumbnail: { width: 44, height: 44, marginLeft: 'auto', borderRadius: RADIUS.small },
 });

@@ -16,6 +16,9 @@ import { MomentTypeBadge } from './MomentTypeBadge';
 import { MoodFace } from './MoodFace';
 import { PhotoCollage } from './PhotoCollage';
 
+/** About as much of the note as the card shows. */
+const MAX_HINT_LENGTH = 150;
+
 interface MomentCardProps {
   details: MomentDetails;
   onPress: () => void;
@@ -29,7 +32,12 @@ export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
   const timeAndPlace = joinDetails(locale.formatTime(getClockTime(moment.startAt)), moment.placeName);
   const label = joinDetails(title, timeAndPlace, moment.mood && MOOD_LABELS[moment.mood], film?.title);
   return (
-    <Touchable label={label} onPress={onPress} style={styles.touchArea}>
+    <Touchable
+      label={label}
+      accessibilityHint={moment.note?.slice(0, MAX_HINT_LENGTH)}
+      onPress={onPress}
+      style={styles.touchArea}
+    >
       <Card style={styles.card}>
         <PhotoCollage photos={photos} />
         <View style={styles.content}>
@@ -44,11 +52,15 @@ export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
             {moment.mood !== undefined && <MoodFace mood={moment.mood} />}
           </View>
           {Boolean(moment.note) && (
-            <AppText variant="label" color="textMuted" numberOfLines={3}>
+            <AppText aria-hidden variant="label" color="textMuted" numberOfLines={3}>
               {moment.note}
             </AppText>
           )}
-          {film && <FilmCard film={film} />}
+          {film && (
+            <View aria-hidden>
+              <FilmCard film={film} />
+            </View>
+          )}
         </View>
       </Card>
     </Touchable>

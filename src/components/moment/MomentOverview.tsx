@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatMomentPeriod, formatMomentTitle, MOOD_LABELS } from '../../domain/moment/momentWording';
+import { formatNameAndNickname } from '../../domain/search/searchWording';
 import { formatCount, getDistinctName } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import { useIsLargeText } from '../../theme/textSize';
@@ -52,7 +53,7 @@ export function MomentOverview({ details, onOpenPerson, onOpenPhoto }: MomentOve
           <Chip
             key={person.id}
             label={getDistinctName(person, allPeople)}
-            spokenLabel={person.name}
+            spokenLabel={formatNameAndNickname(person)}
             leading={<Avatar person={person} size={24} />}
             onPress={() => onOpenPerson(person.id)}
           />

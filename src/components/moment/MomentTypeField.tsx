@@ -9,9 +9,12 @@ import { MOMENT_TYPES, type MomentType } from '../../types/entities';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
+import { SelectionScale } from '../common/SelectionScale';
 import { Touchable } from '../common/Touchable';
 
 const FIRST_LINE_OPTION_COUNT = 3;
+/** Keeps the two longest labels on one line at 320 pt. */
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 interface MomentTypeFieldProps {
   value: MomentType | undefined;
@@ -39,8 +42,14 @@ export function MomentTypeField({ value, error, onChange }: MomentTypeFieldProps
               onPress={() => onChange(type)}
               style={[styles.option, typeIndex < FIRST_LINE_OPTION_COUNT && styles.firstLineOption, colorStyle]}
             >
-              <Icon name={MOMENT_TYPE_ICONS[type]} size={22} color={foreground} />
-              <AppText variant={isSelected ? 'captionStrong' : 'caption'} style={isSelected && { color: foreground }}>
+              <SelectionScale isSelected={isSelected} selectedScale={1.18}>
+                <Icon name={MOMENT_TYPE_ICONS[type]} size={22} color={foreground} />
+              </SelectionScale>
+              <AppText
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={isSelected && { color: foreground }}
+              >
                 {MOMENT_TYPE_LABELS[type]}
               </AppText>
             </Touchable>

@@ -20,7 +20,7 @@ export function PhotoCollage({ photos }: { photos: readonly Photo[] }): ReactNod
   const hiddenPhotoCount = otherPhotos.length - SIDE_PHOTO_COUNT;
   return (
     <View style={styles.collage}>
-      <MediaImage mediaPath={leadPhoto.localUri} style={styles.leadPhoto} />
+      <MediaImage hasFade mediaPath={leadPhoto.localUri} style={styles.leadPhoto} />
       {otherPhotos.length > 0 && (
         <View style={styles.sideColumn}>
           {otherPhotos.slice(0, SIDE_PHOTO_COUNT).map((photo) => (
@@ -29,7 +29,7 @@ export function PhotoCollage({ photos }: { photos: readonly Photo[] }): ReactNod
         </View>
       )}
       {hiddenPhotoCount > 0 && (
-        <View style={[styles.count, { backgroundColor: colors.scrim }]}>
+        <View aria-hidden style={[styles.count, { backgroundColor: colors.scrim }]}>
           <AppText variant="captionStrong" color="onMedia">
             +{hiddenPhotoCount}
           </AppText>

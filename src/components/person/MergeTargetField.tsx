@@ -37,7 +37,7 @@ export function MergeTargetField({ people, months, targetId, onChange }: MergeTa
           title={person.name}
           subtitle={joinDetails(person.nickname, momentCountText)}
           leading={<Avatar person={person} />}
-          trailing={<Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} size={26} />}
+          trailing={<Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} />}
         />
       </Touchable>
     );

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS } from '../../theme/layout';
-import { ZOOM_IN } from '../../theme/motion';
 import type { Person } from '../../types/entities';
 import { Avatar } from '../common/Avatar';
+import { FadeInView } from '../common/FadeInView';
 import { Icon } from '../common/Icon';
 import { ROUND_OPTION_SIZE, RoundOption } from '../common/RoundOption';
 
@@ -23,9 +22,9 @@ export function PersonToggle({ person, caption, isSelected, onPress }: PersonTog
     <RoundOption role="checkbox" label={person.name} caption={caption} isSelected={isSelected} onPress={onPress}>
       <Avatar person={person} size={ROUND_OPTION_SIZE} />
       {isSelected && (
-        <Animated.View entering={ZOOM_IN} style={[styles.checkmark, { backgroundColor: colors.accent }]}>
+        <FadeInView style={[styles.checkmark, { backgroundColor: colors.accent }]}>
           <Icon name="checkmark" size={13} color={colors.onAccent} />
-        </Animated.View>
+        </FadeInView>
       )}
     </RoundOption>
   );

@@ -17,7 +17,7 @@ export function PosterCard({ poster, onPress }: PosterCardProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable label={`Story poster: ${poster.title}`} onPress={onPress}>
-      <MediaImage mediaPath={poster.fileUri} style={[styles.image, { backgroundColor: colors.border }]} />
+      <MediaImage hasFade mediaPath={poster.fileUri} style={[styles.image, { backgroundColor: colors.border }]} />
     </Touchable>
   );
 }

@@ -32,7 +32,7 @@ export function ReelCard({ title, photoCount, coverPhoto, onPress }: ReelCardPro
       style={[styles.card, { backgroundColor: colors.border }]}
     >
       {coverPhoto ? (
-        <MediaImage mediaPath={coverPhoto.localUri} fallback={plainCover} style={StyleSheet.absoluteFill} />
+        <MediaImage hasFade mediaPath={coverPhoto.localUri} fallback={plainCover} style={StyleSheet.absoluteFill} />
       ) : (
         plainCover
       )}

@@ -11,7 +11,7 @@ import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { CalendarDate } from '../../types/time';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
-import { IconBadge } from '../common/IconBadge';
+import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { MoodFace } from '../moment/MoodFace';
 
@@ -53,7 +53,13 @@ export function MonthMoodSheet({ month, onOpenDay, onClose }: MonthMoodSheetProp
     return (
       <Touchable key={date} label={label} onPress={() => onOpenDay(date)} style={[styles.cell, styles.day]}>
         {dayNumber}
-        {mood ? <MoodFace mood={mood} size={FACE_SIZE} /> : <IconBadge icon="checkmark" size={FACE_SIZE} />}
+        {mood ? (
+          <MoodFace mood={mood} size={FACE_SIZE} />
+        ) : (
+          <View style={[styles.emptyFace, { borderColor: colors.accentSoft, backgroundColor: colors.accentTint }]}>
+            <Icon name="checkmark" size={18} />
+          </View>
+        )}
       </Touchable>
     );
   }
@@ -83,6 +89,13 @@ const styles = StyleSheet.create({
   // Just under a seventh, so that rounding never wraps the last day of a week.
   cell: { width: '14.2%', alignItems: 'center' },
   weekday: { minHeight: 28 },
-  day: { minHeight: 58, gap: 2 },
-  emptyFace: { width: FACE_SIZE, height: FACE_SIZE, borderRadius: FACE_SIZE / 2, borderWidth: 1 },
+  day: { minHeight: 64, gap: 1 },
+  emptyFace: {
+    width: FACE_SIZE,
+    height: FACE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: FACE_SIZE / 2,
+    borderWidth: 1,
+  },
 });

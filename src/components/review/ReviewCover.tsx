@@ -65,7 +65,7 @@ function CoverPhotos({ photos }: { photos: readonly Photo[] }): ReactNode {
         const transform = [{ translateY: Math.abs(centerOffset) * 12 }, { rotate: `${centerOffset * 9}deg` }];
         return (
           <View key={photo.id} style={[styles.print, { transform, zIndex: centerOffset === 0 ? 1 : 0 }]}>
-            <MediaImage mediaPath={photo.localUri} style={styles.image} />
+            <MediaImage hasFade mediaPath={photo.localUri} style={styles.image} />
           </View>
         );
       })}

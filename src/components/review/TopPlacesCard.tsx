@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlaceCount } from '../../domain/review/yearReview';
 import { formatCount } from '../../domain/wording';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
 import { Touchable } from '../common/Touchable';
@@ -17,6 +18,7 @@ interface TopPlacesCardProps {
 }
 
 export function TopPlacesCard({ places, onOpenPlace }: TopPlacesCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   if (places.length === 0) {
     return null;
   }
@@ -30,7 +32,7 @@ export function TopPlacesCard({ places, onOpenPlace }: TopPlacesCardProps): Reac
             onPress={() => onOpenPlace(placeName)}
             style={styles.row}
           >
-            <IconBadge icon={placeIndex === 0 ? 'heart' : 'location-outline'} size={32} />
+            {!isLargeText && <IconBadge icon={placeIndex === 0 ? 'heart-outline' : 'location-outline'} size={32} />}
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {placeName}
             </AppText>
@@ -45,6 +47,12 @@ export function TopPlacesCard({ places, onOpenPlace }: TopPlacesCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
   name: { flex: 1 },
 });

@@ -49,6 +49,7 @@ export function SearchFilterBar({ filters, people, years, onChange }: SearchFilt
       <Chip
         label={otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel}
         spokenLabel={[`${filterName} filter`, ...selectedLabels].join(', ')}
+        hasChevron
         isSelected={selectedLabels.length > 0}
         onPress={() => openSheet(filterName)}
       />

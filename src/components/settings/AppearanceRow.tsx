@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
+import { useScaledWidth } from '../../theme/textSize';
 import type { Appearance } from '../../types/entities';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { ListRow } from '../common/ListRow';
+
+/** Below this scaled width, options that align with the title would wrap. */
+const MIN_WIDTH_FOR_INDENT = 360;
 
 const OPTIONS: { value: Appearance; label: string }[] = [
   { value: 'system', label: 'System' },
@@ -18,10 +22,11 @@ interface AppearanceRowProps {
 }
 
 export function AppearanceRow({ value, onChange }: AppearanceRowProps): ReactNode {
+  const isIndented = useScaledWidth() >= MIN_WIDTH_FOR_INDENT;
   return (
     <View>
       <ListRow icon="contrast-outline" title="Appearance" />
-      <View style={styles.options}>
+      <View style={[styles.options, isIndented && styles.indented]}>
         <ChoiceChips label="Appearance" options={OPTIONS} value={value} onChange={onChange} />
       </View>
     </View>
@@ -29,5 +34,6 @@ export function AppearanceRow({ value, onChange }: AppearanceRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  options: { marginTop: -SPACING.sm, marginBottom: SPACING.sm, marginLeft: SPACING.xxl },
+  options: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
+  indented: { marginLeft: SPACING.xxl },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../common/Button';
 import { ListHeading } from '../common/ListHeading';
@@ -17,9 +17,11 @@ export function PhotoSelectionHeading({ selection }: { selection: PhotoSelection
         detail={`${selectedPhotos.length} of ${references.length}`}
         trailing={
           selectedPhotos.length > 0 ? (
-            <Button variant="text" isCompact label="Clear" onPress={clearSelection} />
+            <Button variant="text" isCompact label="Clear" onPress={clearSelection} style={styles.button} />
           ) : (
-            isEdited && <Button variant="text" isCompact label="Pick for me" onPress={resetSelection} />
+            isEdited && (
+              <Button variant="text" isCompact label="Pick for me" onPress={resetSelection} style={styles.button} />
+            )
           )
         }
       />
@@ -27,3 +29,8 @@ export function PhotoSelectionHeading({ selection }: { selection: PhotoSelection
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the label with the gutter.
+  button: { paddingRight: 0 },
+});

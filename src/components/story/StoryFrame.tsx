@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { STORY_ASPECT_RATIO } from '../../constants/storyFormat';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS, SHADOWS } from '../../theme/layout';
+import { FadeInView } from '../common/FadeInView';
 
 const MIN_HEIGHT = 240;
 
@@ -22,9 +23,9 @@ export function StoryFrame({ renderContent }: StoryFrameProps): ReactNode {
 
   return (
     <View onLayout={handleLayout} style={styles.area}>
-      <View style={[styles.card, { width, height: width / STORY_ASPECT_RATIO, backgroundColor: colors.border }]}>
+      <FadeInView style={[styles.card, { width, height: width / STORY_ASPECT_RATIO, backgroundColor: colors.border }]}>
         <View style={styles.content}>{renderContent(width)}</View>
-      </View>
+      </FadeInView>
     </View>
   );
 }

@@ -86,7 +86,7 @@ export function OnThisDayCard({ moments, onOpenMoment, onDismiss }: OnThisDayCar
 function PhotoBackground({ photo }: { photo: Photo }): ReactNode {
   return (
     <View style={StyleSheet.absoluteFill}>
-      <MediaImage mediaPath={photo.localUri} style={StyleSheet.absoluteFill} />
+      <MediaImage hasFade mediaPath={photo.localUri} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={REEL_COLORS.scrim} style={styles.scrimGradient} />
       <View style={styles.scrimRemainder} />
     </View>

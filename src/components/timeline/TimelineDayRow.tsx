@@ -36,6 +36,7 @@ export function TimelineDayRow({ day: { date, moments }, ongoingMoment, onPress 
         style={[styles.emptyRow, isToday && styles.today]}
       >
         <AppText
+          aria-hidden
           variant={isToday ? 'captionStrong' : 'caption'}
           color={isToday ? 'accent' : 'textMuted'}
           style={styles.date}
@@ -43,7 +44,7 @@ export function TimelineDayRow({ day: { date, moments }, ongoingMoment, onPress 
           {isToday ? dateCaption : `${dateCaption} ${getDayOfMonth(date)}`}
         </AppText>
         {(isToday || ongoingText !== undefined) && (
-          <AppText variant="caption" color="textMuted">
+          <AppText aria-hidden={ongoingText === undefined} variant="caption" color="textMuted">
             {ongoingText ?? 'Nothing logged yet'}
           </AppText>
         )}

@@ -8,7 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { TimelineDay } from '../../domain/moment/timeline';
 import { addCalendarDays, DAYS_PER_WEEK, getDayOfMonth } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
-import { RADIUS, SPACING } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { CalendarDate } from '../../types/time';
 import { AppText } from '../common/AppText';
@@ -83,7 +83,14 @@ function DayOption({ day: { date, moments }, isSelected, onPress }: DayOptionPro
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 7, borderRadius: RADIUS.control },
+  // On a 320 pt screen, the days extend into both gutters to keep their touch size.
+  strip: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
+  day: { flex: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', paddingVertical: 7, borderRadius: RADIUS.control },
   dot: { width: 5, height: 5, borderRadius: RADIUS.round },
 });

@@ -1,0 +1,55 @@
+import { test } from '../support/fixtures';
+import { chooseLongTextBackup } from '../support/longTextBackup';
+import { openJournal, openTab, pressButtons } from './actions';
+import { captureScrollingState, captureState } from './captureState';
+
+test('empty journal', async ({ page }) => {
+  await openJournal(page, 'empty');
+  await captureState(page, 'timeline-empty');
+  await pressButtons(page, 'Jump to a day', 'Done');
+  await captureState(page, 'day-empty');
+  await pressButtons(page, 'Back');
+  await openTab(page, 'People');
+  await captureState(page, 'people-empty');
+  await openTab(page, 'Reels');
+  await captureState(page, 'reels-empty');
+  await pressButtons(page, 'New reel');
+  await captureState(page, 'reel-form-empty');
+  await pressButtons(page, 'Close');
+  await openTab(page, 'Profile');
+  await captureState(page, 'profile-empty');
+  await pressButtons(page, /^Year in review/);
+  await captureState(page, 'year-review-empty');
+});
+
+test('long text and missing files', async ({ page }) => {
+  await openJournal(page, 'empty');
+  await chooseLongTextBackup(page);
+  await captureState(page, 'import-missing-files');
+  await pressButtons(page, 'Import');
+  await captureState(page, 'import-complete');
+  await pressButtons(page, 'Open Timeline');
+  await captureScrollingState(page, 'timeline-long-text');
+  await pressButtons(page, /^The long-promised/);
+  await captureState(page, 'plan-long-text');
+  await pressButtons(page, 'Back', /^Today/);
+  await captureScrollingState(page, 'day-long-text');
+  await pressButtons(page, /^Movie night/);
+  await captureScrollingState(page, 'moment-long-text');
+  await pressButtons(page, 'Share poster');
+  await captureState(page, 'poster-long-text');
+  await pressButtons(page, 'Close', 'Edit');
+  await captureState(page, 'moment-form-long-text');
+  await pressButtons(page, 'Cancel', 'Back', 'Back');
+  await openTab(page, 'People');
+  await captureState(page, 'people-long-text');
+  await pressButtons(page, /^Maximiliana/);
+  await captureScrollingState(page, 'person-long-text');
+  await pressButtons(page, 'Back');
+  await openTab(page, 'Reels');
+  await captureState(page, 'reels-missing-files');
+  await pressButtons(page, /^The long-promised/);
+  await captureState(page, 'reel-missing-file');
+  await pressButtons(page, 'Back', /Maximiliana/);
+  await captureState(page, 'poster-missing-file');
+});
