@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { chooseLongTextBackup } from '../support/longTextBackup';
-import { openJournal, openTab, pressButtons } from './actions';
+import { fillField, openJournal, openTab, pressButtons, selectRadio } from './actions';
 import { captureScrollingState, captureState } from './captureState';
 
 test('empty journal', async ({ page }) => {
@@ -20,6 +20,21 @@ test('empty journal', async ({ page }) => {
   await captureState(page, 'profile-empty');
   await pressButtons(page, /^Year in review/);
   await captureState(page, 'year-review-empty');
+});
+
+test('first person and moment', async ({ page }) => {
+  await openJournal(page, 'empty');
+  await openTab(page, 'People');
+  await pressButtons(page, 'Add a person');
+  await fillField(page, 'Name', 'Noor');
+  await pressButtons(page, 'Save', /^Noor/);
+  await captureState(page, 'person-empty');
+  await pressButtons(page, 'Back');
+  await openTab(page, 'Timeline');
+  await pressButtons(page, 'Log your first');
+  await selectRadio(page, 'Coffee');
+  await pressButtons(page, 'Save');
+  await captureState(page, 'timeline-saved');
 });
 
 test('long text and missing files', async ({ page }) => {

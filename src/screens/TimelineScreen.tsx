@@ -35,6 +35,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
   const upcomingEvents = useUpcomingEvents();
   const [, saveSettings] = useSettings();
   const listRef = useRef<FlashListRef<CalendarDate>>(null);
+  const hasEvents = upcomingEvents.events.length > 0;
   const hasMoments = listMonthShards(journal.months).length > 0;
   const weekStarts = listTimelineWeeks(journal.months, today, weekStartsOn);
 
@@ -89,8 +90,12 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
         </View>
       ) : (
         <ScrollContent>
-          <EventSection {...upcomingEvents} />
-          <EmptyTimeline onAddMoment={addMoment} onImportBackup={() => navigation.navigate('BackupImport')} />
+          {hasEvents && <EventSection {...upcomingEvents} />}
+          <EmptyTimeline
+            onAddPlan={hasEvents ? undefined : upcomingEvents.onPlan}
+            onAddMoment={addMoment}
+            onImportBackup={() => navigation.navigate('BackupImport')}
+          />
         </ScrollContent>
       )}
       <HubBar onScrollToTop={() => listRef.current?.scrollToTop({ animated: true })} />

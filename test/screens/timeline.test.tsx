@@ -47,6 +47,12 @@ describe('Timeline', () => {
     expect(screen.getByText('3 quiet weeks')).toBeOnTheScreen();
   });
 
+  it('speaks the place of a day after its label', async () => {
+    await launchApp(content);
+
+    expect(screen.getByHintText('Osteria Verde')).toHaveAccessibleName('Friday, January 8, Dinner with Sam');
+  });
+
   it('mounts only the visible weeks of ten years', async () => {
     const device = await createTestDependencies();
     await device.journalStore.replaceJournal(generateJournal({ seed: 1, momentCount: 2000, now: new Date() }));

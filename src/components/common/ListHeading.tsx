@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from './AppText';
 
 interface ListHeadingProps {
@@ -13,8 +14,9 @@ interface ListHeadingProps {
 
 /** The large heading above a card, such as "Coming up" or a week. */
 export function ListHeading({ title, detail, trailing }: ListHeadingProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isLargeText && styles.padded]}>
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  padded: { paddingVertical: SPACING.sm },
   texts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   title: { flexShrink: 1 },
 });

@@ -9,10 +9,12 @@ import { Icon } from '../common/Icon';
 
 interface EmptyTimelineProps {
   onAddMoment: () => void;
+  /** `undefined` while "Coming up" is shown, which has its own button. */
+  onAddPlan: (() => void) | undefined;
   onImportBackup: () => void;
 }
 
-export function EmptyTimeline({ onAddMoment, onImportBackup }: EmptyTimelineProps): ReactNode {
+export function EmptyTimeline({ onAddMoment, onAddPlan, onImportBackup }: EmptyTimelineProps): ReactNode {
   const { colors } = useTheme();
   return (
     <EmptyState
@@ -21,7 +23,10 @@ export function EmptyTimeline({ onAddMoment, onImportBackup }: EmptyTimelineProp
       message="A coffee, a trip, a quiet evening. Keep the times you want to remember."
     >
       <Button label="Log your first" onPress={onAddMoment} />
-      <Button label="Import backup" variant="text" isCompact onPress={onImportBackup} />
+      <View style={styles.secondaryActions}>
+        {onAddPlan && <Button label="Plan hangout" variant="text" isCompact onPress={onAddPlan} />}
+        <Button label="Import backup" variant="text" isCompact onPress={onImportBackup} />
+      </View>
       <View style={styles.privacyNote}>
         <Icon name="lock-closed-outline" size={15} color={colors.textMuted} />
         <AppText variant="label" color="textMuted" style={styles.privacyText}>
@@ -33,6 +38,7 @@ export function EmptyTimeline({ onAddMoment, onImportBackup }: EmptyTimelineProp
 }
 
 const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   privacyText: { flexShrink: 1 },
 });

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: SPACING.md,
     paddingLeft: 2,
+    paddingVertical: SPACING.xs,
   },
   date: { minWidth: 42 },
   today: { minHeight: MIN_TOUCH_SIZE },
