@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { chooseLongTextBackup } from '../support/longTextBackup';
+import { pickDate } from '../support/systemUi';
 import { fillField, openJournal, openTab, pressButtons, selectRadio } from './actions';
 import { captureScrollingState, captureState } from './captureState';
 
@@ -8,6 +9,9 @@ test('empty journal', async ({ page }) => {
   await captureState(page, 'timeline-empty');
   await pressButtons(page, 'Jump to a day', 'Done');
   await captureState(page, 'day-empty');
+  await pressButtons(page, 'Back', 'Jump to a day');
+  await pickDate(page, '2027-02-17');
+  await captureState(page, 'day-future');
   await pressButtons(page, 'Back');
   await openTab(page, 'People');
   await captureState(page, 'people-empty');
@@ -27,7 +31,7 @@ test('first person and moment', async ({ page }) => {
   await openTab(page, 'People');
   await pressButtons(page, 'Add a person');
   await fillField(page, 'Name', 'Noor');
-  await pressButtons(page, 'Save', /^Noor/);
+  await pressButtons(page, 'Save', 'View');
   await captureState(page, 'person-empty');
   await pressButtons(page, 'Back');
   await openTab(page, 'Timeline');

@@ -30,7 +30,13 @@ export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
   const { moment, photos, film } = details;
   const title = formatMomentTitle(details);
   const timeAndPlace = joinDetails(locale.formatTime(getClockTime(moment.startAt)), moment.placeName);
-  const label = joinDetails(title, timeAndPlace, moment.mood && MOOD_LABELS[moment.mood], film?.title);
+  const label = joinDetails(
+    title,
+    timeAndPlace,
+    film?.title,
+    film?.year?.toString(),
+    moment.mood && MOOD_LABELS[moment.mood],
+  );
   return (
     <Touchable
       label={label}
@@ -56,11 +62,7 @@ export function MomentCard({ details, onPress }: MomentCardProps): ReactNode {
               {moment.note}
             </AppText>
           )}
-          {film && (
-            <View aria-hidden>
-              <FilmCard film={film} />
-            </View>
-          )}
+          {film && <FilmCard film={film} />}
         </View>
       </Card>
     </Touchable>

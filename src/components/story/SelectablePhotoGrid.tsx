@@ -7,6 +7,7 @@ import { MOMENT_TYPE_TITLES } from '../../domain/moment/momentWording';
 import type { MomentPhoto, PhotoReference } from '../../domain/reel/photoSelection';
 import { getCalendarDate } from '../../domain/time/timestamps';
 import { RADIUS, SPACING } from '../../theme/layout';
+import { useScaledWidth } from '../../theme/textSize';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { FormScrollView } from '../common/FormScrollView';
@@ -17,6 +18,8 @@ import { Touchable } from '../common/Touchable';
 
 const COLUMN_COUNT = 3;
 const CELL_PADDING = 2;
+/** Below this scaled width, a date with its year would wrap and cover the photo. */
+const MIN_WIDTH_FOR_YEAR = 360;
 
 export interface PhotoSelection {
   references: readonly PhotoReference[];
@@ -67,7 +70,10 @@ interface PhotoCellProps extends MomentPhoto {
 
 function PhotoCell({ moment, photo, isSelected, onPress }: PhotoCellProps): ReactNode {
   const { colors } = useTheme();
-  const dateText = useLocale().formatDate(getCalendarDate(moment.startAt), 'monthDay');
+  const locale = useLocale();
+  const date = getCalendarDate(moment.startAt);
+  const dateText = locale.formatDate(date, 'monthDay');
+  const tagText = useScaledWidth() >= MIN_WIDTH_FOR_YEAR ? dateText : locale.formatDateWithoutYear(date, 'monthDay');
   const photoIndex = moment.photoIds.indexOf(photo.id);
   const label = `${MOMENT_TYPE_TITLES[moment.type]}, ${dateText}, photo ${photoIndex + 1}`;
   const indicatorStyle = { borderColor: colors.onMedia, backgroundColor: isSelected ? colors.accent : colors.scrim };
@@ -77,7 +83,7 @@ function PhotoCell({ moment, photo, isSelected, onPress }: PhotoCellProps): Reac
       {photoIndex === 0 && (
         <View style={[styles.dateTag, { backgroundColor: colors.surface }]}>
           <AppText variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {dateText}
+            {tagText}
           </AppText>
         </View>
       )}
