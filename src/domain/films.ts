@@ -1,7 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../constants/limits';
 import type { Film } from '../types/entities';
-import type { Journal, MonthShard } from '../types/journal';
-import { memoizeByReference } from './memoize';
+import type { Journal } from '../types/journal';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -20,13 +19,9 @@ export function findTypedFilm(films: readonly Film[], title: string): Film | und
   return films.find((film) => film.title === title && film.year === undefined && film.posterLocalUri === undefined);
 }
 
-const listFilmIds = memoizeByReference((month: MonthShard) => [
-  ...new Set(month.moments.map((moment) => moment.filmId)),
-]);
-
 /** Returns `journal` itself when a moment refers to every film. */
 export function removeUnusedFilms(journal: Journal): Journal {
-  const usedFilmIds = new Set(Object.values(journal.months).flatMap((month) => listFilmIds(month)));
+  const usedFilmIds = new Set(Object.values(journal.months).flatMap((month) => month.summary.filmIds));
   const films = journal.films.filter((film) => usedFilmIds.has(film.id));
   return films.length === journal.films.length ? journal : { ...journal, films };
 }

@@ -2,6 +2,7 @@ import { settingsSchema, type Moment, type Photo, type Settings } from '../types
 import type { Journal, MonthShards } from '../types/journal';
 import type { MonthKey } from '../types/time';
 import { compareNewestFirst } from './moment/momentQueries';
+import { createMonthShard } from './moment/monthShard';
 import { findByIds } from './records';
 import { getMonthKey } from './time/timestamps';
 
@@ -25,7 +26,9 @@ export function buildMonthShards(moments: readonly Moment[], photos: readonly Ph
     month.moments.push(moment);
     month.photos.push(...findByIds(photos, moment.photoIds));
   }
-  return months;
+  return Object.fromEntries(
+    Object.entries(months).map(([monthKey, month]) => [monthKey, createMonthShard(month.moments, month.photos)]),
+  );
 }
 
 export function updateSettings(journal: Journal, changes: Partial<Settings>): Journal {

@@ -9,6 +9,7 @@ import {
   deleteUnreferencedKeys,
   NewerSchemaVersionError,
   readCurrentRevision,
+  verifyMonths,
   writeRevision,
   type Revision,
 } from './revisions';
@@ -43,20 +44,21 @@ export function createJournalStore(storage: KeyValueStorage, createRevisionId: (
   const enqueueTask = createTaskQueue();
   let currentRevision: Revision | undefined;
 
-  async function readJournal(isJournalExpected: boolean): Promise<JournalState> {
+  async function loadRevision(isJournalExpected: boolean): Promise<void> {
     try {
       currentRevision = await readCurrentRevision(storage);
+      const journal = currentRevision?.journal ?? EMPTY_JOURNAL;
+      setState({ status: isJournalExpected && !currentRevision ? 'missing' : 'ready', journal });
+      // The Timeline renders meanwhile. Commits wait in the queue, so none runs on a damaged journal.
+      await verifyMonths(journal);
     } catch (error) {
       currentRevision = undefined;
-      return {
+      setState({
         status: error instanceof NewerSchemaVersionError ? 'newerVersion' : 'unreadable',
         journal: EMPTY_JOURNAL,
-      };
+      });
     }
-    if (currentRevision) {
-      return { status: 'ready', journal: currentRevision.journal };
-    }
-    return { status: isJournalExpected ? 'missing' : 'ready', journal: EMPTY_JOURNAL };
+    await deleteObsoleteRevisions();
   }
 
   async function persistJournal(journal: Journal): Promise<void> {
@@ -76,11 +78,7 @@ export function createJournalStore(storage: KeyValueStorage, createRevisionId: (
     getState,
     getInitialState,
     subscribe,
-    loadJournal: ({ isJournalExpected }) =>
-      enqueueTask(async () => {
-        setState(await readJournal(isJournalExpected));
-        await deleteObsoleteRevisions();
-      }),
+    loadJournal: ({ isJournalExpected }) => enqueueTask(() => loadRevision(isJournalExpected)),
     replaceJournal: (journal) => enqueueTask(() => persistJournal(journal)),
     getLatestRevision: () => enqueueTask(async () => currentRevision),
     commitChanges: (update) =>

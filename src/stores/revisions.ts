@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../domain/batches';
+import { listMonthShards } from '../domain/moment/momentQueries';
 import type { KeyValueStorage } from '../types/adapters/keyValueStorage';
 import { SCHEMA_VERSION, type Journal } from '../types/journal';
 import {
@@ -8,10 +10,14 @@ import {
   joinShards,
   listChunkKeys,
   listManifestChunkKeys,
+  parseShard,
+  serializeShard,
   splitIntoChunks,
   splitIntoShards,
   type Manifest,
 } from './storageFormat';
+
+const MONTH_BATCH_SIZE = 12;
 
 /** One stored state of the journal. */
 export interface Revision {
@@ -22,7 +28,7 @@ export interface Revision {
 
 export class NewerSchemaVersionError extends Error {}
 
-/** Returns `undefined` when storage holds no journal. Throws when any part of it is unreadable. */
+/** Returns `undefined` when storage holds no journal. Throws when a key is missing. Follow it with `verifyMonths`. */
 export async function readCurrentRevision(storage: KeyValueStorage): Promise<Revision | undefined> {
   const revisionId = await storage.getItem(CURRENT_REVISION_KEY);
   if (revisionId === null) {
@@ -38,9 +44,21 @@ export async function readCurrentRevision(storage: KeyValueStorage): Promise<Rev
   const shards = new Map<string, unknown>();
   for (const [shardName, location] of Object.entries(manifest.shards)) {
     const chunks = listChunkKeys(shardName, location).map((key) => requireValue(key, chunksByKey.get(key)));
-    shards.set(shardName, JSON.parse(chunks.join('')));
+    shards.set(shardName, parseShard(shardName, chunks.join('')));
   }
   return { id: revisionId, manifest, journal: joinShards(shards, manifest.mediaDirectoryName) };
+}
+
+/** Parses the records of every month, and throws when one is damaged. Yields between batches, so the app can render. */
+export async function verifyMonths({ months }: Journal): Promise<void> {
+  for (const [monthIndex, month] of listMonthShards(months).entries()) {
+    if (monthIndex > 0 && monthIndex % MONTH_BATCH_SIZE === 0) {
+      await yieldToEventLoop();
+    }
+    if (month.moments.length === 0) {
+      throw new Error(`The month shard at monthIndex ${monthIndex} has no moments`);
+    }
+  }
 }
 
 /**
@@ -67,7 +85,7 @@ export async function writeRevision(
     if (baseLocation && baseShards?.get(shardName) === value) {
       manifest.shards[shardName] = baseLocation;
     } else {
-      const chunks = splitIntoChunks(JSON.stringify(value));
+      const chunks = splitIntoChunks(serializeShard(shardName, value));
       chunks.forEach((chunk, chunkIndex) => entries.push([getChunkKey(shardName, revisionId, chunkIndex), chunk]));
       manifest.shards[shardName] = { revisionId, chunkCount: chunks.length };
     }

@@ -9,6 +9,8 @@ const MONTH_SHARD_PREFIX = 'month-';
 /** At most 1.5 MB in UTF-8. Android cannot read back a value over about 2 MB. */
 const MAX_CHUNK_LENGTH = 500_000;
 
+type MonthRecords = Omit<MonthShard, 'summary'>;
+
 export interface ShardLocation {
   /** The revision that last wrote the shard. */
   revisionId: string;
@@ -64,6 +66,43 @@ export function splitIntoShards(journal: Journal): Map<string, unknown> {
     shards.set(`${MONTH_SHARD_PREFIX}${monthKey}`, month);
   }
   return shards;
+}
+
+/** A month is two lines of JSON, its summary and then its records. Any other shard is one line. */
+export function serializeShard(shardName: string, value: unknown): string {
+  if (!shardName.startsWith(MONTH_SHARD_PREFIX)) {
+    return JSON.stringify(value);
+  }
+  const { summary, moments, photos } = value as MonthShard;
+  return `${JSON.stringify(summary)}\n${JSON.stringify({ moments, photos })}`;
+}
+
+export function parseShard(shardName: string, text: string): unknown {
+  return shardName.startsWith(MONTH_SHARD_PREFIX) ? parseMonthShard(text) : JSON.parse(text);
+}
+
+/** Parses the summary now, and the records on the first read of `moments` or `photos`, which can therefore throw. */
+function parseMonthShard(text: string): MonthShard {
+  const lineEndIndex = text.indexOf('\n');
+  // Holds the JSON until it is parsed, so that the text can then be garbage collected.
+  let records: string | MonthRecords = text.slice(lineEndIndex + 1);
+
+  function getRecords(): MonthRecords {
+    if (typeof records === 'string') {
+      records = JSON.parse(records) as MonthRecords;
+    }
+    return records;
+  }
+
+  return {
+    summary: JSON.parse(text.slice(0, lineEndIndex)),
+    get moments() {
+      return getRecords().moments;
+    },
+    get photos() {
+      return getRecords().photos;
+    },
+  };
 }
 
 /** The inverse of `splitIntoShards`. Records were validated when they were saved and are not validated again. */

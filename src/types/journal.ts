@@ -1,11 +1,23 @@
 import type { Film, Moment, Person, Photo, Plan, Reel, Reminder, Settings, StoryPoster } from './entities';
-import type { MonthKey } from './time';
+import type { CalendarDate, MonthKey, Timestamp } from './time';
 
 /** The version of both the storage format and the backup format. */
 export const SCHEMA_VERSION = 1;
 
+/** What a launch or a save needs of every month. The Timeline renders before the older months are parsed. */
+export interface MonthSummary {
+  /** The days on which a moment starts, newest first. */
+  readonly dates: readonly CalendarDate[];
+  /** The earliest `startAt` of each person's moments. */
+  readonly firstStartAts: readonly (readonly [personId: string, startAt: Timestamp])[];
+  /** The greatest `endAt`, or an empty string when no moment has one. */
+  readonly latestEndAt: Timestamp;
+  readonly filmIds: readonly string[];
+}
+
 /** The moments whose `startAt` is in one month, newest first, and their photo records. Never empty. */
 export interface MonthShard {
+  readonly summary: MonthSummary;
   readonly moments: readonly Moment[];
   readonly photos: readonly Photo[];
 }

@@ -1,5 +1,4 @@
-import { indexFirstMoments } from '../../src/domain/moment/firstMoments';
-import { findMoment, listMomentsWithPerson } from '../../src/domain/moment/momentQueries';
+import { findMoment, indexFirstStartAts, listMomentsWithPerson } from '../../src/domain/moment/momentQueries';
 import { removeMoment, upsertMoment } from '../../src/domain/moment/momentUpdates';
 import { buildJournal, buildMoment } from '../support/builders';
 
@@ -12,7 +11,7 @@ describe('after a change to a journal whose indexes are cached', () => {
   beforeEach(() => {
     findMoment(journal.months, 'coffee');
     listMomentsWithPerson(journal.months, 'sam');
-    indexFirstMoments(journal.months);
+    indexFirstStartAts(journal.months);
   });
 
   it('finds a moment in its new month', () => {
@@ -26,6 +25,6 @@ describe('after a change to a journal whose indexes are cached', () => {
   });
 
   it('replaces a deleted first moment with the next one', () => {
-    expect(indexFirstMoments(removeMoment(journal, 'coffee').months).get('sam')).toBe(dinner);
+    expect(indexFirstStartAts(removeMoment(journal, 'coffee').months).get('sam')).toBe('2027-01-08T19:00:00Z');
   });
 });

@@ -19,7 +19,13 @@ describe('saveMoment', () => {
     await saveMoment(dependencies, { ...draft, startAt: '2026-11-05T19:00:00Z' });
 
     const { months } = await readStoredJournal(dependencies);
-    expect(months).toEqual({ '2026-11': { moments: [expect.objectContaining({ id: 'dinner' })], photos: [photo] } });
+    expect(months).toEqual({
+      '2026-11': {
+        summary: expect.objectContaining({ dates: ['2026-11-05'] }),
+        moments: [expect.objectContaining({ id: 'dinner' })],
+        photos: [photo],
+      },
+    });
   });
 
   it('keeps createdAt when it edits a moment', async () => {

@@ -77,6 +77,35 @@ describe('loadJournal', () => {
   });
 });
 
+describe('a journal whose oldest month has damaged records', () => {
+  async function createDamagedDevice() {
+    const moments = Array.from({ length: 20 }, (_, index) =>
+      buildMoment({ startAt: `${2000 + index}-01-08T19:00:00Z` }),
+    );
+    const device = await createDevice({ moments });
+    const key = findKey(device.storage, 'shard:month-2000-01');
+    device.storage.values.set(key, device.storage.values.get(key).slice(0, -5));
+    return device;
+  }
+
+  it('is reported as unreadable', async () => {
+    const { journalStore } = await loadDependencies(await createDamagedDevice());
+
+    expect(journalStore.getState().status).toBe('unreadable');
+  });
+
+  it('refuses a commit that is requested before the damage is found', async () => {
+    const journalStore = createJournalStore((await createDamagedDevice()).storage, () => 'revision');
+    const firstState = new Promise((resolve) => journalStore.subscribe(resolve));
+    void journalStore.loadJournal({ isJournalExpected: true });
+    expect(await firstState).toMatchObject({ status: 'ready' });
+
+    await expect(
+      journalStore.commitChanges((journal) => updateSettings(journal, { appearance: 'dark' })),
+    ).rejects.toThrow('got unreadable');
+  });
+});
+
 describe('commitChanges', () => {
   it('stores the time of the first unexported change', async () => {
     jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });

@@ -1,6 +1,6 @@
 import type { Moment, Photo } from '../../types/entities';
 import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../types/journal';
-import type { CalendarDate } from '../../types/time';
+import type { CalendarDate, Timestamp } from '../../types/time';
 import { memoizeByReference, memoizeByReferenceAndKey } from '../memoize';
 import { findById, findByIds } from '../records';
 import { getCalendarDate, getMonthKey } from '../time/timestamps';
@@ -63,6 +63,12 @@ const groupMonthByPerson = memoizeByReference((month: MonthShard) =>
 export const listMomentsWithPerson = memoizeByReferenceAndKey(
   (months: MonthShards, personId: string): readonly Moment[] =>
     concatMonths(months, (month) => groupMonthByPerson(month).get(personId) ?? []),
+);
+
+/** Returns the `startAt` of each person's earliest moment, by person id. An older month overwrites a newer one. */
+export const indexFirstStartAts = memoizeByReference(
+  (months: MonthShards): ReadonlyMap<string, Timestamp> =>
+    new Map(concatMonths(months, (month) => month.summary.firstStartAts)),
 );
 
 /** Returns the photos of `moment` in the order of its `photoIds`. */

@@ -3,6 +3,7 @@ import type { Journal, MonthShards } from '../../types/journal';
 import { removeRecord, updateRecords } from '../records';
 import { getMonthKey } from '../time/timestamps';
 import { compareNewestFirst, findMoment } from './momentQueries';
+import { createMonthShard } from './monthShard';
 
 /** Adds `moment`, or replaces the moment with its id. `photos` replaces all of that moment's photo records. */
 export function upsertMoment(journal: Journal, moment: Moment, photos: readonly Photo[]): Journal {
@@ -40,7 +41,7 @@ function insertIntoMonth(months: MonthShards, moment: Moment, photos: readonly P
   const month = months[monthKey] ?? { moments: [], photos: [] };
   return {
     ...months,
-    [monthKey]: { moments: [moment, ...month.moments].sort(compareNewestFirst), photos: [...photos, ...month.photos] },
+    [monthKey]: createMonthShard([moment, ...month.moments].sort(compareNewestFirst), [...photos, ...month.photos]),
   };
 }
 
@@ -49,7 +50,7 @@ function removeFromMonth(months: MonthShards, moment: Moment): MonthShards {
   const { [monthKey]: month = { moments: [], photos: [] }, ...otherMonths } = months;
   const moments = removeRecord(month.moments, moment.id);
   const photos = month.photos.filter((photo) => photo.momentId !== moment.id);
-  return moments.length === 0 ? otherMonths : { ...otherMonths, [monthKey]: { moments, photos } };
+  return moments.length === 0 ? otherMonths : { ...otherMonths, [monthKey]: createMonthShard(moments, photos) };
 }
 
 function removePhotosFromReels(reels: Journal['reels'], photoIds: readonly string[]): Journal['reels'] {

@@ -45,8 +45,8 @@ function recursOn(date: CalendarDate, today: CalendarDate): boolean {
 }
 
 function listRecurringMoments(months: MonthShards, year: number, today: CalendarDate): Moment[] {
-  const monthMoments = months[getMonthKey(getDateInYear(today, year))]?.moments ?? [];
-  return monthMoments.filter((moment) => recursOn(getCalendarDate(moment.startAt), today));
+  const dates = months[getMonthKey(getDateInYear(today, year))]?.summary.dates ?? [];
+  return dates.filter((date) => recursOn(date, today)).flatMap((date) => listMomentsOnDate(months, date).reverse());
 }
 
 /** Returns none when the previous month lacks this day, or else 28 February would return on four days of March. */

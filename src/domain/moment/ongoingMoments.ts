@@ -1,7 +1,6 @@
 import type { Moment } from '../../types/entities';
-import type { Journal, MomentDetails, MonthShard } from '../../types/journal';
+import type { Journal, MomentDetails } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
-import { memoizeByReference } from '../memoize';
 import { addCalendarDays, countDaysBetween, DAYS_PER_WEEK } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate } from '../time/timestamps';
@@ -13,17 +12,12 @@ import { countWeeksBetween } from './timeline';
 /** A moment that ends before this clock time is a late evening, and does not count towards the day it ends on. */
 const DAY_START_TIME = '06:00';
 
-/** Returns the greatest `endAt` in `month`, or an empty string when no moment has one. */
-const getLatestEndAt = memoizeByReference((month: MonthShard): string =>
-  month.moments.reduce((latestEndAt, { endAt = '' }) => (endAt > latestEndAt ? endAt : latestEndAt), ''),
-);
-
 /** Returns the moments that start before `date` and continue on it, latest start first. */
 export function listOngoingMoments(journal: Journal, date: CalendarDate): MomentDetails[] {
   const dayStart = `${date}T${DAY_START_TIME}`;
   const isOngoing = ({ startAt, endAt = '' }: Moment): boolean => startAt < date && endAt >= dayStart;
   return Object.entries(journal.months)
-    .filter(([monthKey, month]) => monthKey < date && getLatestEndAt(month) >= dayStart)
+    .filter(([monthKey, month]) => monthKey < date && month.summary.latestEndAt >= dayStart)
     .flatMap(([, month]) => month.moments.filter(isOngoing))
     .sort(compareNewestFirst)
     .map((moment) => getMomentDetails(journal, moment));

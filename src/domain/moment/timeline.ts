@@ -2,7 +2,6 @@ import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../type
 import type { CalendarDate, WeekdayIndex } from '../../types/time';
 import { memoizeByReferenceAndKey } from '../memoize';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekStart, listWeekDates } from '../time/calendar';
-import { getCalendarDate } from '../time/timestamps';
 import { getMomentDetails, listMomentsOnDate, listMonthShards } from './momentQueries';
 
 export interface TimelineDay {
@@ -39,12 +38,12 @@ export function countWeeksBetween(earlierWeekStart: CalendarDate, laterWeekStart
 }
 
 const listWeekStartsInMonth = memoizeByReferenceAndKey((month: MonthShard, weekStartsOn: WeekdayIndex) => {
-  // The moments are newest first, so a week start is computed only for the first moment before the previous one.
+  // The dates are newest first, so a week start is computed only for the first date before the previous one.
   const weekStarts: CalendarDate[] = [];
   let weekStart: CalendarDate | undefined;
-  for (const { startAt } of month.moments) {
-    if (weekStart === undefined || startAt < weekStart) {
-      weekStart = getWeekStart(getCalendarDate(startAt), weekStartsOn);
+  for (const date of month.summary.dates) {
+    if (weekStart === undefined || date < weekStart) {
+      weekStart = getWeekStart(date, weekStartsOn);
       weekStarts.push(weekStart);
     }
   }

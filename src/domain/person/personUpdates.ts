@@ -1,6 +1,7 @@
 import { MAX_PERSON_NOTES_LENGTH } from '../../constants/limits';
 import { personSchema, type Person } from '../../types/entities';
 import type { Journal, MonthShards } from '../../types/journal';
+import { createMonthShard } from '../moment/monthShard';
 import { removeRecord, updateRecords } from '../records';
 
 /** Throws when the result is invalid. Changes nothing when `personId` is unknown. */
@@ -55,7 +56,7 @@ function replaceInMonths(months: MonthShards, personId: string, replacementId: s
   return Object.fromEntries(
     Object.entries(months).map(([monthKey, month]) => {
       const moments = replaceInPersonIds(month.moments, personId, replacementId);
-      return [monthKey, moments === month.moments ? month : { ...month, moments }];
+      return [monthKey, moments === month.moments ? month : createMonthShard(moments, month.photos)];
     }),
   );
 }

@@ -2,7 +2,7 @@ import type { PersonEvent } from '../../types/calendarEvent';
 import type { Person } from '../../types/entities';
 import type { Journal } from '../../types/journal';
 import type { Birthday, CalendarDate } from '../../types/time';
-import { indexFirstMoments } from '../moment/firstMoments';
+import { indexFirstStartAts } from '../moment/momentQueries';
 import { allowsPrompts } from '../person/people';
 import { getDateInYear, getNextYearlyDate, getYear } from '../time/calendar';
 import { getCalendarDate, hasStarted } from '../time/timestamps';
@@ -13,15 +13,15 @@ export function listPersonEvents(
   fromDate: CalendarDate,
   now: Date,
 ): PersonEvent[] {
-  const firstMoments = indexFirstMoments(months);
+  const firstStartAts = indexFirstStartAts(months);
   const events: PersonEvent[] = [];
   for (const person of people.filter(allowsPrompts)) {
     if (person.birthday) {
       events.push(buildNextEvent('birthday', person, person.birthday, fromDate));
     }
-    const firstMoment = firstMoments.get(person.id);
-    if (firstMoment && hasStarted(firstMoment, now)) {
-      events.push(buildNextEvent('anniversary', person, getCalendarDate(firstMoment.startAt), fromDate));
+    const startAt = firstStartAts.get(person.id);
+    if (startAt && hasStarted({ startAt }, now)) {
+      events.push(buildNextEvent('anniversary', person, getCalendarDate(startAt), fromDate));
     }
   }
   return events;

@@ -1,9 +1,8 @@
 import type { Film, Moment, Person, Photo, Reel } from '../../types/entities';
 import type { Journal, MonthShards } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
-import { indexFirstMoments } from '../moment/firstMoments';
 import { groupMoments, rankMomentTypes, type TypeCount } from '../moment/momentCounts';
-import { compareNewestFirst, listMomentPhotos, listMomentsInRange } from '../moment/momentQueries';
+import { indexFirstStartAts, listMomentPhotos, listMomentsInRange } from '../moment/momentQueries';
 import { isArchived } from '../person/people';
 import { findById } from '../records';
 import {
@@ -124,11 +123,11 @@ function listWatchedFilms({ films }: Journal, moments: readonly Moment[]): Watch
 
 /** Returns the unarchived people whose first moment is in `year`, earliest first. */
 function listNewFriends({ months, people }: Journal, year: number, now: Date): NewFriend[] {
-  return [...indexFirstMoments(months)]
-    .filter(([, moment]) => getYear(moment.startAt) === year && hasStarted(moment, now))
-    .sort(([, first], [, second]) => compareNewestFirst(second, first))
-    .flatMap(([personId, moment]) => {
+  return [...indexFirstStartAts(months)]
+    .filter(([, startAt]) => getYear(startAt) === year && hasStarted({ startAt }, now))
+    .sort(([, first], [, second]) => Date.parse(first) - Date.parse(second))
+    .flatMap(([personId, startAt]) => {
       const person = findById(people, personId);
-      return person && !isArchived(person) ? { person, firstMomentDate: getCalendarDate(moment.startAt) } : [];
+      return person && !isArchived(person) ? { person, firstMomentDate: getCalendarDate(startAt) } : [];
     });
 }

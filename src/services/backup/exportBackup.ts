@@ -8,6 +8,7 @@ import { assertDocumentSize, assertEntryCount, assertEntrySize } from '../../dom
 import { validateBackupDocument } from '../../domain/backup/documentParsing';
 import { buildHtmlPages } from '../../domain/backup/htmlPages';
 import { removeDanglingReferences } from '../../domain/backup/references';
+import { yieldToEventLoop } from '../../domain/batches';
 import { sumByteCounts } from '../../domain/byteCounts';
 import { resolveMediaPath } from '../../domain/mediaPaths';
 import { getYear } from '../../domain/time/calendar';
@@ -21,7 +22,7 @@ import type { Dependencies } from '../dependencies';
 import { assertFreeSpace } from '../freeSpace';
 import { writeArchive, type EntrySource } from './archiveWriter';
 import { EXPORT_DIRECTORY } from './cleanUp';
-import { createCheckpoint, createProgressTracker, yieldToEventLoop } from './progressTracker';
+import { createCheckpoint, createProgressTracker } from './progressTracker';
 
 const ENTRY_HEADER_BYTE_COUNT = 300;
 

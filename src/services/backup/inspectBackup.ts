@@ -2,11 +2,12 @@ import { DOCUMENT_FILE_NAME, listMediaPaths, type BackupDocument } from '../../d
 import { BackupError } from '../../domain/backup/backupError';
 import { assertDocumentSize, assertEntryCount, assertEntrySize } from '../../domain/backup/backupLimits';
 import { parseBackupDocument } from '../../domain/backup/documentParsing';
+import { yieldToEventLoop } from '../../domain/batches';
 import type { FilePath, FileStore } from '../../types/adapters/fileStore';
 import type { TaskOptions } from '../../types/task';
 import type { Dependencies } from '../dependencies';
 import { visitArchiveEntries, type ArchiveEntry } from './archiveReader';
-import { createCheckpoint, createProgressTracker, yieldToEventLoop, type TrackProgress } from './progressTracker';
+import { createCheckpoint, createProgressTracker, type TrackProgress } from './progressTracker';
 
 /** A fixed path, so that the next import reclaims the space of a copy that a killed app left behind. */
 const PICKED_ARCHIVE_PATH = 'temp/import/backup.zip';

@@ -1,15 +1,10 @@
-import type { Checkpoint } from '../../domain/batches';
+import { yieldToEventLoop, type Checkpoint } from '../../domain/batches';
 import type { TaskOptions } from '../../types/task';
 
 const MAX_BLOCKING_DURATION_MS = 50;
 
 /** Adds `byteCount` to the completed work. Rejects once the task is aborted. */
 export type TrackProgress = (byteCount: number) => Promise<void>;
-
-/** Lets React Native render and handle touches. Its `setImmediate` is a microtask, which would not. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Yields to the event loop every `MAX_BLOCKING_DURATION_MS`, and rejects once `signal` is aborted. */
 export function createCheckpoint(signal: AbortSignal): Checkpoint {
