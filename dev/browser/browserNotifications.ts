@@ -55,6 +55,7 @@ export const browserNotifications: Notifications = {
   async cancelAlert(alertId) {
     alertStore.setState({ pendingAlerts: listOtherAlerts(alertId) });
   },
+  dismissDeliveredAlerts: async () => dismissAlert(),
   subscribeToTaps(listener) {
     tapListeners.add(listener);
     return () => {

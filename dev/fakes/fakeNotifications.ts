@@ -11,7 +11,9 @@ export interface FakeNotifications extends Notifications {
   promptAnswer: NotificationPermission;
   promptCount: number;
   pendingAlerts: Map<string, ScheduledAlert>;
-  /** Removes and returns the pending alerts whose time has come. */
+  /** The system's notification list. */
+  deliveredAlerts: ScheduledAlert[];
+  /** Moves the pending alerts that are due to `deliveredAlerts`, and returns them. */
   deliverDueAlerts(): ScheduledAlert[];
   /** Without a subscriber, the tap is kept as the one that launched the app. */
   tapAlert(target: AlertTarget): void;
@@ -26,6 +28,7 @@ export function createFakeNotifications(): FakeNotifications {
     promptAnswer: 'granted',
     promptCount: 0,
     pendingAlerts: new Map(),
+    deliveredAlerts: [],
     getPermission: async () => notifications.permission,
     async requestPermission() {
       notifications.promptCount += 1;
@@ -39,6 +42,9 @@ export function createFakeNotifications(): FakeNotifications {
     async cancelAlert(alertId) {
       notifications.pendingAlerts.delete(alertId);
     },
+    async dismissDeliveredAlerts() {
+      notifications.deliveredAlerts = [];
+    },
     subscribeToTaps(listener) {
       tapListener = listener;
       launchTaps.splice(0).forEach((target) => listener(target));
@@ -49,6 +55,7 @@ export function createFakeNotifications(): FakeNotifications {
     deliverDueAlerts() {
       const dueAlerts = [...notifications.pendingAlerts.values()].filter((alert) => alert.fireAtMs <= Date.now());
       dueAlerts.forEach((alert) => notifications.pendingAlerts.delete(alert.id));
+      notifications.deliveredAlerts.push(...dueAlerts);
       return dueAlerts;
     },
     tapAlert(target) {

@@ -5,6 +5,7 @@ import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   SchedulableTriggerInputTypes,
@@ -111,6 +112,7 @@ export function createDeviceNotifications(): Notifications {
     listPendingAlerts: () => setUpAndroid().then(listPendingAlerts),
     scheduleAlert: (alert) => setUpAndroid().then(() => scheduleAlert(alert)),
     cancelAlert: cancelScheduledNotificationAsync,
+    dismissDeliveredAlerts: dismissAllNotificationsAsync,
     subscribeToTaps,
     openExactAlarmSettings: hasExactAlarmSettings ? openExactAlarmSettings : undefined,
   };

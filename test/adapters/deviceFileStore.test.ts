@@ -155,6 +155,20 @@ describe('listing', () => {
   });
 });
 
+describe('measuring a directory', () => {
+  it('totals the files in it and in its subdirectories', async () => {
+    await files.writeFile('data/media/a.jpg', new Uint8Array(5));
+    await files.writeFile('data/media/thumbnails/a.jpg', new Uint8Array(20));
+    await files.writeFile('data/snapshot.json', new Uint8Array(100));
+
+    expect(await files.getDirectoryByteCount('data/media')).toBe(25);
+  });
+
+  it('reports 0 bytes for a missing directory', async () => {
+    expect(await files.getDirectoryByteCount('data/missing')).toBe(0);
+  });
+});
+
 describe('deleting', () => {
   it.each([
     ['deleteFile', 'data/photos/a.jpg', 0],

@@ -19,6 +19,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -73,6 +74,12 @@ describe('scheduling', () => {
     await createDeviceNotifications().cancelAlert('plan:ramen');
 
     expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('plan:ramen');
+  });
+
+  it('dismisses the delivered alerts', async () => {
+    await createDeviceNotifications().dismissDeliveredAlerts();
+
+    expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 
   it('shows a banner while the app is in the foreground', async () => {

@@ -24,6 +24,8 @@ export interface Notifications {
   listPendingAlerts(): Promise<ScheduledAlert[]>;
   scheduleAlert(alert: ScheduledAlert): Promise<void>;
   cancelAlert(alertId: string): Promise<void>;
+  /** Removes this app's notifications from the system's notification list. */
+  dismissDeliveredAlerts(): Promise<void>;
   /** Also reports the tap that launched the app, once. Returns the unsubscribe function. */
   subscribeToTaps(listener: (target: AlertTarget) => void): () => void;
   /** Opens the system's "Alarms & reminders" page. Absent where there is no such page. */
