@@ -1,13 +1,8 @@
 import { BufferTarget, CanvasSource, Mp4OutputFormat, Output, Quality } from 'mediabunny';
 
 import type { FilePath, FileStore } from '../../src/types/adapters/fileStore';
-import {
-  EncodeError,
-  type EncodeOptions,
-  type EncodeRequest,
-  type Frame,
-  type ReelEncoder,
-} from '../../src/types/adapters/reelEncoder';
+import { EncodeError, type EncodeRequest, type Frame, type ReelEncoder } from '../../src/types/adapters/reelEncoder';
+import type { TaskOptions } from '../../src/types/task';
 
 /** A browser may draw and encode in software, which is several times slower at the requested resolution. */
 const OUTPUT_SCALE = 0.5;
@@ -64,7 +59,7 @@ function createFrameRenderer(files: FileStore, { width, height, imagePaths }: En
 async function encodeVideo(
   files: FileStore,
   request: EncodeRequest,
-  { onProgress, signal }: EncodeOptions,
+  { onProgress, signal }: TaskOptions,
 ): Promise<Uint8Array> {
   const { frames, framesPerSecond } = request;
   const renderer = createFrameRenderer(files, request);

@@ -2,13 +2,8 @@ import { AppState } from 'react-native';
 
 import { reelEncoderModule, type NativeEncodeRequest } from '../../modules/reel-encoder';
 import type { FileStore } from '../types/adapters/fileStore';
-import {
-  EncodeError,
-  type EncodeErrorCode,
-  type EncodeOptions,
-  type EncodeRequest,
-  type ReelEncoder,
-} from '../types/adapters/reelEncoder';
+import { EncodeError, type EncodeErrorCode, type EncodeRequest, type ReelEncoder } from '../types/adapters/reelEncoder';
+import type { TaskOptions } from '../types/task';
 import { waitUntilAppActive } from './waitUntilAppActive';
 
 const BITS_PER_SECOND = 8_000_000;
@@ -65,7 +60,7 @@ async function encodeInForeground(request: NativeEncodeRequest, signal: AbortSig
 }
 
 export function createDeviceReelEncoder(files: FileStore): ReelEncoder {
-  async function encodeReel(request: EncodeRequest, { onProgress, signal }: EncodeOptions): Promise<void> {
+  async function encodeReel(request: EncodeRequest, { onProgress, signal }: TaskOptions): Promise<void> {
     const cancelEncoding = (): Promise<void> => reelEncoderModule.cancelEncoding();
     const progressSubscription = reelEncoderModule.addListener('onProgress', ({ fraction }) => onProgress(fraction));
     signal.addEventListener('abort', cancelEncoding);

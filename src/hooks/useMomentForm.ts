@@ -2,7 +2,7 @@ import { useFormik, type FormikProps } from 'formik';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '../contexts/DependenciesContext';
-import { convertMomentToDraft, createDraft, validateDraft } from '../domain/moment/momentDraft';
+import { convertMomentToDraft, createMomentDraft, validateMomentDraft } from '../domain/moment/momentDraft';
 import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
 import { deleteMomentDraft, writeMomentDraft } from '../services/momentDrafts';
 import { discardMomentDraft, saveMoment } from '../services/moments';
@@ -37,12 +37,12 @@ export function useMomentForm({ navigation, route: { params } }: ScreenProps<'Mo
   const [pristineDraft] = useState(() =>
     savedMoment
       ? convertMomentToDraft(savedMoment, listMomentPhotos(months, savedMoment))
-      : createDraft(momentId, new Date(), params),
+      : createMomentDraft(momentId, new Date(), params),
   );
 
   const formik = useFormik<MomentDraft>({
     initialValues: restoredDraft ?? pristineDraft,
-    validate: validateDraft,
+    validate: validateMomentDraft,
     onSubmit: (draft) => submitDraft(draft),
   });
   const { values: draft, setFieldValue } = formik;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDependencies } from '../contexts/DependenciesContext';
 import { hasStarted } from '../domain/time/timestamps';
-import { cancelAfterConfirmation, deleteAfterConfirmation, markPlanHappened } from '../services/plans';
+import { cancelPlanAfterConfirmation, deletePlanAfterConfirmation, markPlanHappened } from '../services/plans';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { ConfirmationRequest } from '../types/adapters/system';
 import type { Plan } from '../types/entities';
@@ -43,11 +43,11 @@ export function usePlanActions(): PlanActions {
   });
 
   const [cancelPlan] = useAsyncAction('Couldn’t update this plan', (plan: Plan) =>
-    cancelAfterConfirmation(dependencies, plan),
+    cancelPlanAfterConfirmation(dependencies, plan),
   );
 
   const [deletePlan, isDeleting] = useAsyncAction('Couldn’t delete this plan', async (plan: Plan) => {
-    if (await deleteAfterConfirmation(dependencies, 'plan', plan.id)) {
+    if (await deletePlanAfterConfirmation(dependencies, 'plan', plan.id)) {
       updateStack((routes) => routes.filter((route) => !hasRouteParam(route, 'planId', plan.id)));
     }
   });

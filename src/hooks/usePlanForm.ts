@@ -6,14 +6,14 @@ import { useDependencies } from '../contexts/DependenciesContext';
 import { useLocale } from '../contexts/LocaleContext';
 import { summarizePlanAlert, summarizeReminderAlert, type AlertSummary } from '../domain/plan/alertWording';
 import {
+  convertDraftToPlan,
+  convertDraftToReminder,
   createPlanDraft,
   findPlanDraft,
-  toPlan,
-  toReminder,
   validatePlanDraft,
   type PlanDraft,
 } from '../domain/plan/planDraft';
-import { deleteAfterConfirmation, savePlanDraft } from '../services/plans';
+import { deletePlanAfterConfirmation, savePlanDraft } from '../services/plans';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { RouteParams } from '../types/navigation';
 import { useAsyncAction } from './useAsyncAction';
@@ -68,7 +68,7 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
   const [submitDraft, isSaving] = useAsyncAction(`Couldn’t save this ${draft.kind}`, formik.submitForm);
 
   const [deleteRecord] = useAsyncAction(`Couldn’t delete this ${draft.kind}`, async () => {
-    if (await deleteAfterConfirmation(dependencies, draft.kind, draft.id)) {
+    if (await deletePlanAfterConfirmation(dependencies, draft.kind, draft.id)) {
       closeForm();
     }
   });
@@ -80,8 +80,8 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
     titleError: formik.submitCount > 0 ? formik.errors.title : undefined,
     alertSummary:
       draft.kind === 'plan'
-        ? summarizePlanAlert(journal, toPlan(draft), locale, now)
-        : summarizeReminderAlert(journal, toReminder(draft), locale, now),
+        ? summarizePlanAlert(journal, convertDraftToPlan(draft), locale, now)
+        : summarizeReminderAlert(journal, convertDraftToReminder(draft), locale, now),
     // Formik resolves an updater against the values of the latest render, which an async caller may not have.
     updateDraft: (changes) => formik.setValues((values) => ({ ...values, ...changes })),
     submitDraft,

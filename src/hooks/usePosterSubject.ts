@@ -3,17 +3,17 @@ import { useState } from 'react';
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useLocale } from '../contexts/LocaleContext';
 import { findMoment, getMomentDetails } from '../domain/moment/momentQueries';
+import { chooseDefaultYear, countMomentsByYear } from '../domain/moment/yearCounts';
 import {
   buildMomentPoster,
   buildYearPoster,
-  countMomentsByYear,
   filterYearMoments,
   listPosterMoments,
   MAX_POSTER_PHOTO_COUNT,
   type PosterContent,
 } from '../domain/poster/posterContent';
 import { findById } from '../domain/records';
-import { chooseDefaultYear, excludeArchivedMoments, samplePhotoIds } from '../domain/reel/photoSelection';
+import { excludeArchivedMoments, samplePhotoIds } from '../domain/reel/photoSelection';
 import type { RouteParams } from '../types/navigation';
 import { useJournal } from './useJournal';
 import { usePhotoSelection } from './usePhotoSelection';

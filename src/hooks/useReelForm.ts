@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ReelFormState } from '../components/reel/ReelForm';
 import { MAX_REEL_PHOTO_COUNT, MIN_REEL_PHOTO_COUNT } from '../constants/limits';
-import { chooseDefaultYear } from '../domain/reel/photoSelection';
+import { chooseDefaultYear } from '../domain/moment/yearCounts';
 import {
   chooseInitialScope,
   countPhotosByYear,

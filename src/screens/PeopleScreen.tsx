@@ -13,7 +13,7 @@ import { useNow } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
 import { listOverduePeople } from '../domain/person/keepInTouch';
 import { sortPeopleByName } from '../domain/person/people';
-import { getDistinctName } from '../domain/wording';
+import { getDistinctName } from '../domain/person/personNames';
 import { useJournal } from '../hooks/useJournal';
 import type { Person } from '../types/entities';
 import type { ScreenProps } from '../types/navigation';

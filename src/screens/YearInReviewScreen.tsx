@@ -17,7 +17,7 @@ import { TypeChartCard } from '../components/review/TypeChartCard';
 import { YearChips } from '../components/story/YearChips';
 import { MIN_REEL_PHOTO_COUNT } from '../constants/limits';
 import { useNow } from '../contexts/ClockContext';
-import { chooseDefaultYear } from '../domain/reel/photoSelection';
+import { chooseDefaultYear } from '../domain/moment/yearCounts';
 import { buildYearReview, countStartedMomentsByYear, findYearReel } from '../domain/review/yearReview';
 import { useJournal } from '../hooks/useJournal';
 import type { ScreenProps } from '../types/navigation';

@@ -1,4 +1,4 @@
-import { toPlan, toReminder, type PlanDraft, type PlanKind } from '../domain/plan/planDraft';
+import { convertDraftToPlan, convertDraftToReminder, type PlanDraft, type PlanKind } from '../domain/plan/planDraft';
 import { cancelPlan, completePlan } from '../domain/plan/plans';
 import { findById, removeRecord, upsertRecord } from '../domain/records';
 import { hasStarted } from '../domain/time/timestamps';
@@ -26,10 +26,13 @@ export function savePlanDraft({ journalStore }: Dependencies, draft: PlanDraft):
   return journalStore.commitChanges((journal) => {
     const personIds = draft.personIds.filter((personId) => findById(journal.people, personId));
     if (draft.kind === 'reminder') {
-      const reminder = reminderSchema.parse(toReminder({ ...draft, personIds }));
+      const reminder = reminderSchema.parse(convertDraftToReminder({ ...draft, personIds }));
       return { ...journal, reminders: upsertRecord(journal.reminders, reminder) };
     }
-    const plan = planSchema.parse({ ...findById(journal.plans, draft.id), ...toPlan({ ...draft, personIds }) });
+    const plan = planSchema.parse({
+      ...findById(journal.plans, draft.id),
+      ...convertDraftToPlan({ ...draft, personIds }),
+    });
     return { ...journal, plans: upsertRecord(journal.plans, plan) };
   });
 }
@@ -45,7 +48,7 @@ export async function markPlanHappened(
 }
 
 /** Asks first, unless the plan has started: cancelling is then the answer to "Did this happen?". */
-export async function cancelAfterConfirmation({ journalStore, dialogs }: Dependencies, plan: Plan): Promise<void> {
+export async function cancelPlanAfterConfirmation({ journalStore, dialogs }: Dependencies, plan: Plan): Promise<void> {
   const confirmation = plan.repeatYearly ? SKIP_CONFIRMATION : CANCEL_CONFIRMATION;
   if (hasStarted(plan, new Date()) || (await dialogs.requestConfirmation(confirmation))) {
     await journalStore.commitChanges((journal) => cancelPlan(journal, plan, new Date()));
@@ -53,7 +56,7 @@ export async function cancelAfterConfirmation({ journalStore, dialogs }: Depende
 }
 
 /** Asks first, and returns whether the plan or reminder was deleted. */
-export async function deleteAfterConfirmation(
+export async function deletePlanAfterConfirmation(
   { journalStore, dialogs }: Dependencies,
   kind: PlanKind,
   id: string,

@@ -1,19 +1,19 @@
 import {
   convertDraftToMoment,
-  createDraft,
+  createMomentDraft,
   getDefaultEnd,
   moveDraftStart,
   suggestStartFromPhotos,
-  validateDraft,
+  validateMomentDraft,
 } from '../../src/domain/moment/momentDraft';
 import { buildPhoto } from '../support/builders';
 
 const NOW = new Date('2027-01-09T12:00:45Z');
 
-const buildDraft = (overrides) => ({ ...createDraft('moment', NOW), type: 'dinner', ...overrides });
+const buildDraft = (overrides) => ({ ...createMomentDraft('moment', NOW), type: 'dinner', ...overrides });
 
 it('starts a new draft at the current minute on the given date', () => {
-  expect(createDraft('moment', NOW, { date: '2027-01-02' }).startAt).toBe('2027-01-02T12:00:00Z');
+  expect(createMomentDraft('moment', NOW, { date: '2027-01-02' }).startAt).toBe('2027-01-02T12:00:00Z');
 });
 
 it('puts the default end of a late start on the next day', () => {
@@ -26,9 +26,9 @@ it('moves the end by as many days as the start', () => {
   expect(draft.endAt).toBe('2027-01-04T10:00:00Z');
 });
 
-describe('validateDraft', () => {
+describe('validateMomentDraft', () => {
   it('accepts an end equal to the start', () => {
-    expect(validateDraft(buildDraft({ endAt: '2027-01-09T12:00:00Z' }))).toEqual({});
+    expect(validateMomentDraft(buildDraft({ endAt: '2027-01-09T12:00:00Z' }))).toEqual({});
   });
 
   it.each([
@@ -36,7 +36,7 @@ describe('validateDraft', () => {
     ['placeName', 'a'.repeat(201), 'Keep it to 200 characters or fewer'],
     ['note', 'a'.repeat(20_001), 'Keep it to 20,000 characters or fewer'],
   ])('reports an invalid %s', (fieldName, value, expectedMessage) => {
-    expect(validateDraft(buildDraft({ [fieldName]: value }))).toEqual({ [fieldName]: expectedMessage });
+    expect(validateMomentDraft(buildDraft({ [fieldName]: value }))).toEqual({ [fieldName]: expectedMessage });
   });
 });
 

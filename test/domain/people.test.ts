@@ -1,5 +1,5 @@
 import { filterPeople, listRecentPeople, sortPeopleByName } from '../../src/domain/person/people';
-import { formatPeople } from '../../src/domain/wording';
+import { formatPeople } from '../../src/domain/person/personNames';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
 
 const buildPeople = (...names) => names.map((name) => buildPerson({ id: name, name }));

@@ -1,4 +1,5 @@
-import { chooseDefaultYear, samplePhotoIds } from '../../src/domain/reel/photoSelection';
+import { chooseDefaultYear } from '../../src/domain/moment/yearCounts';
+import { samplePhotoIds } from '../../src/domain/reel/photoSelection';
 import { buildMoment } from '../support/builders';
 
 function buildMoments(...photoIdLists: string[][]) {

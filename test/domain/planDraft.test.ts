@@ -1,5 +1,5 @@
 import { summarizePlanAlert, summarizeReminderAlert } from '../../src/domain/plan/alertWording';
-import { createPlanDraft, findPlanDraft, toPlan, validatePlanDraft } from '../../src/domain/plan/planDraft';
+import { convertDraftToPlan, createPlanDraft, findPlanDraft, validatePlanDraft } from '../../src/domain/plan/planDraft';
 import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildPerson, buildPlan, buildReminder } from '../support/builders';
 
@@ -16,16 +16,16 @@ describe('createPlanDraft', () => {
   });
 });
 
-describe('toPlan', () => {
+describe('convertDraftToPlan', () => {
   const journal = buildJournal({ plans: [buildPlan({ id: 'ramen', startAt: '2027-01-12T19:00:00+09:00' })] });
   const draft = findPlanDraft(journal, 'plan', 'ramen')!;
 
   it('keeps the UTC offset of an unchanged time', () => {
-    expect(toPlan({ ...draft, title: 'Udon' }).startAt).toBe('2027-01-12T19:00:00+09:00');
+    expect(convertDraftToPlan({ ...draft, title: 'Udon' }).startAt).toBe('2027-01-12T19:00:00+09:00');
   });
 
   it('reads a changed time in the time zone of the device', () => {
-    expect(toPlan({ ...draft, time: '20:00' }).startAt).toBe('2027-01-12T20:00:00Z');
+    expect(convertDraftToPlan({ ...draft, time: '20:00' }).startAt).toBe('2027-01-12T20:00:00Z');
   });
 });
 

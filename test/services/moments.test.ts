@@ -1,4 +1,4 @@
-import { convertMomentToDraft, createDraft } from '../../src/domain/moment/momentDraft';
+import { convertMomentToDraft, createMomentDraft } from '../../src/domain/moment/momentDraft';
 import { findMoment } from '../../src/domain/moment/momentQueries';
 import { writeMomentDraft } from '../../src/services/momentDrafts';
 import { deleteMoment, discardMomentDraft, readRestorableDraft, saveMoment } from '../../src/services/moments';
@@ -150,7 +150,7 @@ describe('a film', () => {
 });
 
 describe('readRestorableDraft', () => {
-  const newDraft = { ...createDraft('coffee', new Date()), type: 'coffee' as const };
+  const newDraft = { ...createMomentDraft('coffee', new Date()), type: 'coffee' as const };
 
   it.each([
     ['a new moment', newDraft],

@@ -2,8 +2,8 @@ import { listMoments } from '../../src/domain/moment/momentQueries';
 import { getPlanAlertTime } from '../../src/domain/plan/alertTimes';
 import { createPlanDraft, findPlanDraft } from '../../src/domain/plan/planDraft';
 import {
-  cancelAfterConfirmation,
-  deleteAfterConfirmation,
+  cancelPlanAfterConfirmation,
+  deletePlanAfterConfirmation,
   markPlanHappened,
   savePlanDraft,
 } from '../../src/services/plans';
@@ -79,11 +79,11 @@ describe('markPlanHappened', () => {
   });
 });
 
-describe('cancelAfterConfirmation', () => {
+describe('cancelPlanAfterConfirmation', () => {
   it('moves a yearly plan to next year', async () => {
     const dependencies = await createTestDependencies({ people, plans: [yearlyPlan] });
 
-    await cancelAfterConfirmation(dependencies, yearlyPlan);
+    await cancelPlanAfterConfirmation(dependencies, yearlyPlan);
 
     const { plans } = await readStoredJournal(dependencies);
     expect(plans).toMatchObject([{ state: 'scheduled', startAt: '2028-05-12T21:00:00Z' }]);
@@ -94,7 +94,7 @@ describe('cancelAfterConfirmation', () => {
     const dependencies = await createTestDependencies({ plans: [upcomingPlan] });
     dependencies.dialogs.isConfirmed = false;
 
-    await cancelAfterConfirmation(dependencies, upcomingPlan);
+    await cancelPlanAfterConfirmation(dependencies, upcomingPlan);
 
     expect((await readStoredJournal(dependencies)).plans).toMatchObject([{ state: 'scheduled' }]);
   });
@@ -109,7 +109,7 @@ describe('a yearly plan', () => {
 
   async function skipOccurrences(dependencies, occurrenceCount) {
     for (let index = 0; index < occurrenceCount; index += 1) {
-      await cancelAfterConfirmation(dependencies, getPlan(dependencies));
+      await cancelPlanAfterConfirmation(dependencies, getPlan(dependencies));
     }
   }
 
@@ -164,12 +164,12 @@ describe('a yearly plan', () => {
   });
 });
 
-describe('deleteAfterConfirmation', () => {
+describe('deletePlanAfterConfirmation', () => {
   it('keeps the plan when the confirmation is declined', async () => {
     const dependencies = await createTestDependencies({ people, plans: [plan] });
     dependencies.dialogs.isConfirmed = false;
 
-    await deleteAfterConfirmation(dependencies, 'plan', plan.id);
+    await deletePlanAfterConfirmation(dependencies, 'plan', plan.id);
 
     expect((await readStoredJournal(dependencies)).plans).toEqual([plan]);
   });

@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 import type { View } from 'react-native';
 
-import { convertMomentToDraft, createDraft, moveDraftStart, validateDraft } from '../../src/domain/moment/momentDraft';
+import {
+  convertMomentToDraft,
+  createMomentDraft,
+  moveDraftStart,
+  validateMomentDraft,
+} from '../../src/domain/moment/momentDraft';
 import { listMomentPhotos, listMoments, listPhotos } from '../../src/domain/moment/momentQueries';
 import { splitBirthday } from '../../src/domain/person/birthdays';
 import { createPersonDraft, validatePersonDraft } from '../../src/domain/person/personDraft';
@@ -15,7 +20,7 @@ import { storeSearchResult } from '../../src/services/films';
 import { deleteMoment, discardMomentDraft, saveMoment } from '../../src/services/moments';
 import { deletePerson, mergePeople, pickAvatar, savePerson } from '../../src/services/people';
 import { importPhotos } from '../../src/services/photos';
-import { cancelAfterConfirmation, markPlanHappened, savePlanDraft } from '../../src/services/plans';
+import { cancelPlanAfterConfirmation, markPlanHappened, savePlanDraft } from '../../src/services/plans';
 import { renderReel } from '../../src/services/reelRendering';
 import { rebuildReel, saveReel } from '../../src/services/reels';
 import type { RenderOptions } from '../../src/services/reelSlideshow';
@@ -99,7 +104,7 @@ export const JOURNAL_ACTIONS: Record<string, JournalAction> = {
     const moment = isNew ? undefined : selectRecord(listMoments(journal.months), index);
     const initialDraft = moment
       ? convertMomentToDraft(moment, listMomentPhotos(journal.months, moment))
-      : createDraft(system.createId(), new Date());
+      : createMomentDraft(system.createId(), new Date());
     let addedPhotos: readonly Photo[] = [];
     photoPicker.selectedImages = [{}, { exifDateTime: `${date.replaceAll('-', ':')} ${time}:00` }];
     await importPhotos(dependencies, await photoPicker.pickImages(2), initialDraft.momentId, (photos) => {
@@ -115,7 +120,9 @@ export const JOURNAL_ACTIONS: Record<string, JournalAction> = {
       photos: [...initialDraft.photos.slice(otherIndex % 3), ...addedPhotos],
       filmId: film.id,
     };
-    return isValid(validateDraft(draft)) ? saveMoment(dependencies, draft) : discardMomentDraft(dependencies, draft);
+    return isValid(validateMomentDraft(draft))
+      ? saveMoment(dependencies, draft)
+      : discardMomentDraft(dependencies, draft);
   },
   async deleteMoment(dependencies, { months }, { index }) {
     const moment = selectRecord(listMoments(months), index);
@@ -133,7 +140,7 @@ export const JOURNAL_ACTIONS: Record<string, JournalAction> = {
   },
   async answerPlan(dependencies, { plans }, { index, isEnabled }) {
     const plan = selectRecord(plans, index);
-    return plan && (isEnabled ? markPlanHappened(dependencies, plan) : cancelAfterConfirmation(dependencies, plan));
+    return plan && (isEnabled ? markPlanHappened(dependencies, plan) : cancelPlanAfterConfirmation(dependencies, plan));
   },
   async createReel(dependencies, { months, people }, { index, text }) {
     const photoIds = listPhotos(months).map((photo) => photo.id);

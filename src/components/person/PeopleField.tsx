@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { getDistinctName } from '../../domain/person/personNames';
 import { findByIds } from '../../domain/records';
-import { getDistinctName } from '../../domain/wording';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import { Icon } from '../common/Icon';

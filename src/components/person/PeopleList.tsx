@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listMomentsWithPerson } from '../../domain/moment/momentQueries';
 import { filterPeople, isArchived } from '../../domain/person/people';
-import { getDistinctName } from '../../domain/wording';
+import { getDistinctName } from '../../domain/person/personNames';
 import { SPACING } from '../../theme/layout';
 import type { Person } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';

@@ -3,7 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMomentDetails } from '../../domain/moment/momentQueries';
-import { countMomentsByYear } from '../../domain/poster/posterContent';
+import { countMomentsByYear } from '../../domain/moment/yearCounts';
 import { getYear } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
+import { getShortName } from '../../domain/person/personNames';
 import type { NewFriend } from '../../domain/review/yearReview';
-import { formatCount, getShortName } from '../../domain/wording';
+import { formatCount } from '../../domain/wording';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ReviewCard } from './ReviewCard';

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { MOMENT_TYPE_LABELS, MOOD_LABELS } from '../../domain/moment/momentWording';
+import { getShortName } from '../../domain/person/personNames';
 import { findByIds, toggleId } from '../../domain/records';
 import type { SearchFilters } from '../../domain/search/search';
-import { getShortName } from '../../domain/wording';
 import { MOMENT_TYPES, MOODS, type Person } from '../../types/entities';
 import { Chip } from '../common/Chip';
 import { ScrollingRow } from '../common/ScrollingRow';

@@ -9,7 +9,7 @@ import { getCalendarDate, getClockTime, moveTimestamp, toLocalInstant, toTimesta
 
 const DEFAULT_DURATION_HOURS = 2;
 
-export function createDraft(
+export function createMomentDraft(
   momentId: string,
   now: Date,
   { date, personId }: { date?: CalendarDate; personId?: string } = {},
@@ -52,7 +52,7 @@ export function convertDraftToMoment(draft: MomentDraft, now: Date, createdAt: T
   return momentSchema.parse({ ...getMomentFields(draft), createdAt, updatedAt: toTimestamp(now) });
 }
 
-export function validateDraft(draft: MomentDraft): Record<string, string> {
+export function validateMomentDraft(draft: MomentDraft): Record<string, string> {
   return getFieldErrors(momentSchema, {
     ...getMomentFields(draft),
     createdAt: draft.startAt,

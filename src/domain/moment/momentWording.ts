@@ -1,10 +1,11 @@
 import type { Moment, MomentType, Mood } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
+import { formatPeople } from '../person/personNames';
 import { countDaysBetween } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate, getClockTime } from '../time/timestamps';
-import { formatCount, formatPeople, joinDetails } from '../wording';
+import { formatCount, joinDetails } from '../wording';
 
 export const MOMENT_TYPE_LABELS: Record<MomentType, string> = {
   coffee: 'Coffee',

@@ -1,6 +1,6 @@
 import type { Moment } from '../../types/entities';
 import type { CalendarDate } from '../../types/time';
-import { filterStartedMoments } from '../reel/photoSelection';
+import { filterStartedMoments } from '../moment/startedMoments';
 import { getDateInYear, getNextYearlyDate, getYear, toCalendarDate } from '../time/calendar';
 import { getCalendarDate, hasStarted } from '../time/timestamps';
 

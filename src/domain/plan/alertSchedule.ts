@@ -4,10 +4,11 @@ import type { AlertOffsetMin, Person, Plan, Reminder } from '../../types/entitie
 import type { Journal } from '../../types/journal';
 import { getMeetupDueDate } from '../person/keepInTouch';
 import { isArchived } from '../person/people';
+import { formatPeople, getDistinctName, getShortName } from '../person/personNames';
 import { findById, findByIds } from '../records';
 import { addCalendarDays, toCalendarDate } from '../time/calendar';
 import { toLocalInstant } from '../time/timestamps';
-import { formatCount, formatPeople, getDistinctName, getShortName, joinDetails } from '../wording';
+import { formatCount, joinDetails } from '../wording';
 import { getPlanAlertTime, getReminderAlertTime } from './alertTimes';
 import { compareByDate, isReminderMuted } from './calendarEvents';
 import { formatEventTitle } from './eventWording';

@@ -1,10 +1,11 @@
 import type { CalendarEvent } from '../../types/calendarEvent';
 import type { AlertOffsetMin, Person } from '../../types/entities';
 import type { CalendarDate } from '../../types/time';
+import { getDistinctName } from '../person/personNames';
 import { countDaysBetween, toCalendarDate } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getClockTime } from '../time/timestamps';
-import { formatCount, getDistinctName, joinDetails } from '../wording';
+import { formatCount, joinDetails } from '../wording';
 
 export const ALERT_OFFSET_LABELS: Record<AlertOffsetMin, string> = {
   0: 'On time',

@@ -80,7 +80,7 @@ export function findPlanDraft(journal: Journal, kind: PlanKind, id: string | und
 }
 
 /** An unchanged date and time keep their UTC offset. Changed ones are in the device's time zone. */
-export function toPlan(draft: PlanDraft): Plan {
+export function convertDraftToPlan(draft: PlanDraft): Plan {
   const { id, title, date, time, savedStartAt, personIds, alertOffsetMin, repeatYearly } = draft;
   const startAt = savedStartAt?.startsWith(`${date}T${time}`) ? savedStartAt : toTimestamp(toLocalInstant(date, time));
   const firstStartAt = getFirstStartAt(draft);
@@ -97,13 +97,13 @@ function getFirstStartAt({ date, time, savedStartAt, firstStartAt }: PlanDraft):
     : toTimestamp(toLocalInstant(getCalendarDate(firstStartAt), time));
 }
 
-export function toReminder(draft: PlanDraft): Reminder {
+export function convertDraftToReminder(draft: PlanDraft): Reminder {
   const { id, title, date, time, personIds, alertOffsetMin, repeatYearly, enabled } = draft;
   return { id, personId: personIds.at(-1), title, date, time, alertOffsetMin, repeatYearly, enabled };
 }
 
 export function validatePlanDraft(draft: PlanDraft): Record<string, string> {
   return draft.kind === 'plan'
-    ? getFieldErrors(planSchema, toPlan(draft))
-    : getFieldErrors(reminderSchema, toReminder(draft));
+    ? getFieldErrors(planSchema, convertDraftToPlan(draft))
+    : getFieldErrors(reminderSchema, convertDraftToReminder(draft));
 }

@@ -3,11 +3,12 @@ import type { MomentDetails, MonthShards } from '../../types/journal';
 import { listMonthKeys, rankMomentTypes } from '../moment/momentCounts';
 import { listMomentsWithPerson } from '../moment/momentQueries';
 import { formatMomentTitle, MOMENT_TYPE_TITLES } from '../moment/momentWording';
-import { filterStartedMoments, sumByYear, type YearCount } from '../reel/photoSelection';
+import { filterStartedMoments } from '../moment/startedMoments';
+import { formatPeople, getShortName } from '../person/personNames';
 import { getYear } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate } from '../time/timestamps';
-import { formatPeople, getShortName, joinDetails } from '../wording';
+import { joinDetails } from '../wording';
 
 export const MAX_POSTER_PHOTO_COUNT = 4;
 
@@ -89,10 +90,6 @@ function quoteNote(note: string): string {
 /** Returns the started moments that include `personId`, newest first. */
 export function listPosterMoments(months: MonthShards, personId: string, now: Date): Moment[] {
   return filterStartedMoments(listMomentsWithPerson(months, personId), now);
-}
-
-export function countMomentsByYear(moments: readonly Moment[]): YearCount[] {
-  return sumByYear(moments.map((moment) => ({ year: getYear(moment.startAt), count: 1 })));
 }
 
 /** `moments` is newest first, and the result oldest first. */

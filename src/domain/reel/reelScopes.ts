@@ -9,19 +9,12 @@ import {
   listMomentsWithPerson,
   listMonthShards,
 } from '../moment/momentQueries';
+import { filterStartedMoments, MAX_ZONE_DAY_OFFSET } from '../moment/startedMoments';
+import { sumByYear, type YearCount } from '../moment/yearCounts';
 import { findById } from '../records';
 import { addCalendarDays, getYear, toCalendarDate } from '../time/calendar';
 import { getMonthKey } from '../time/timestamps';
-import {
-  excludeArchivedMoments,
-  filterStartedMoments,
-  listPhotoReferences,
-  MAX_ZONE_DAY_OFFSET,
-  samplePhotoIds,
-  sumByYear,
-  type MomentPhoto,
-  type YearCount,
-} from './photoSelection';
+import { excludeArchivedMoments, listPhotoReferences, samplePhotoIds, type MomentPhoto } from './photoSelection';
 
 const RECENT_DAY_COUNT = 28;
 
@@ -62,7 +55,7 @@ export function countPhotosByYear(months: MonthShards, now: Date): YearCount[] {
     count:
       monthKey < firstOpenMonthKey ? photos.length : listPhotoReferences(filterStartedMoments(moments, now)).length,
   }));
-  return sumByYear(monthCounts).sort((first, second) => second.year - first.year);
+  return sumByYear(monthCounts);
 }
 
 /** Completes `requestedScope`. Without one, it is the last 4 weeks when they have enough photos, or else a year. */

@@ -1,9 +1,10 @@
 import type { Person, Reel } from '../../types/entities';
 import type { CalendarDate } from '../../types/time';
+import { getShortName } from '../person/personNames';
 import { findById } from '../records';
 import { getYear } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
-import { formatCount, getShortName, joinDetails } from '../wording';
+import { formatCount, joinDetails } from '../wording';
 import { SECONDS_PER_PHOTO } from './reelFrames';
 import type { ReelScope } from './reelScopes';
 

@@ -3,15 +3,11 @@ import type { Journal, MonthShards } from '../../types/journal';
 import type { CalendarDate } from '../../types/time';
 import { groupMoments, rankMomentTypes, type TypeCount } from '../moment/momentCounts';
 import { indexFirstStartAts, listMomentPhotos, listMomentsInRange } from '../moment/momentQueries';
+import { filterStartedMoments } from '../moment/startedMoments';
+import { sumByYear, type YearCount } from '../moment/yearCounts';
 import { isArchived } from '../person/people';
 import { findById } from '../records';
-import {
-  excludeArchivedMoments,
-  filterStartedMoments,
-  samplePhotoIds,
-  sumByYear,
-  type YearCount,
-} from '../reel/photoSelection';
+import { excludeArchivedMoments, samplePhotoIds } from '../reel/photoSelection';
 import { foldText } from '../textMatching';
 import { getYear } from '../time/calendar';
 import { getCalendarDate, hasStarted } from '../time/timestamps';
@@ -59,7 +55,7 @@ export function countStartedMomentsByYear(months: MonthShards, now: Date): YearC
     year: getYear(monthKey),
     count: filterStartedMoments(moments, now).length,
   }));
-  return sumByYear(monthCounts).sort((first, second) => second.year - first.year);
+  return sumByYear(monthCounts);
 }
 
 export function buildYearReview(journal: Journal, year: number, now: Date): YearReview {

@@ -1,7 +1,8 @@
 import type { Person } from '../../types/entities';
 import type { MomentDetails } from '../../types/journal';
 import { formatMomentTitle } from '../moment/momentWording';
-import { formatPeople, joinDetails } from '../wording';
+import { formatPeople } from '../person/personNames';
+import { joinDetails } from '../wording';
 import { getSearchableTypeTitle } from './search';
 import { buildExcerpt, containsAnyTerm } from './textHighlights';
 

@@ -1,3 +1,4 @@
+import type { TaskOptions } from '../task';
 import type { FilePath } from './fileStore';
 import type { PixelSize } from './media';
 
@@ -24,12 +25,6 @@ export interface EncodeRequest extends PixelSize {
   outputPath: FilePath;
 }
 
-export interface EncodeOptions {
-  /** Receives a fraction from 0 to 1. */
-  onProgress: (fraction: number) => void;
-  signal: AbortSignal;
-}
-
 export type EncodeErrorCode = 'cancelled' | 'insufficientStorage' | 'unreadableImage' | 'encodingFailed';
 
 export class EncodeError extends Error {
@@ -43,5 +38,5 @@ export class EncodeError extends Error {
 
 export interface ReelEncoder {
   /** Writes an H.264 MP4 to `outputPath`. Rejects with an `EncodeError` and then leaves no output file. */
-  encodeReel(request: EncodeRequest, options: EncodeOptions): Promise<void>;
+  encodeReel(request: EncodeRequest, options: TaskOptions): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 
 import { EMPTY_JOURNAL, updateSettings } from '../../../src/domain/journal';
-import { createDraft } from '../../../src/domain/moment/momentDraft';
+import { createMomentDraft } from '../../../src/domain/moment/momentDraft';
 import { cleanUpFiles, deleteExpiredExport, requestCleanUp } from '../../../src/services/backup/cleanUp';
 import { eraseEverything } from '../../../src/services/backup/eraseEverything';
 import { measureStorage } from '../../../src/services/backup/measureStorage';
@@ -135,7 +135,7 @@ describe('openJournal', () => {
   });
 
   it.each([
-    ['its first draft', (freshInstall) => writeMomentDraft(freshInstall, createDraft('draft', new Date()))],
+    ['its first draft', (freshInstall) => writeMomentDraft(freshInstall, createMomentDraft('draft', new Date()))],
     ['its first import', requestCleanUp],
   ])('opens a fresh install that was killed with the photos of %s', async (_description, startOperation) => {
     const freshInstall = await createTestDependencies();
@@ -204,7 +204,7 @@ describe('cleanUpFiles', () => {
   it('keeps the photos of a draft, however old', async () => {
     await dependencies.files.writeFile('data/media/photos/draft.jpg', 'photo');
     await writeMomentDraft(dependencies, {
-      ...createDraft('draft', new Date()),
+      ...createMomentDraft('draft', new Date()),
       photos: [buildPhoto({ id: 'draft' })],
     });
 
@@ -257,7 +257,7 @@ describe('eraseEverything', () => {
   });
 
   it('leaves no text of the journal or the draft in storage', async () => {
-    await writeMomentDraft(dependencies, { ...createDraft('draft', new Date()), note: 'Unsaved' });
+    await writeMomentDraft(dependencies, { ...createMomentDraft('draft', new Date()), note: 'Unsaved' });
 
     await eraseEverything(dependencies);
 
@@ -273,6 +273,26 @@ describe('eraseEverything', () => {
       status: 'ready',
       journal: { ...EMPTY_JOURNAL, mediaDirectoryName: 'media-id-2' },
     });
+  });
+
+  it('dismisses the delivered alerts', async () => {
+    const { notifications } = dependencies;
+    const target = { kind: 'person', id: 'sam' } as const;
+    notifications.deliveredAlerts = [
+      { id: 'birthday:sam:0', category: 'anniversary', fireAtMs: 0, title: 'Sam’s birthday', body: '', target },
+    ];
+
+    await eraseEverything(dependencies);
+
+    expect(notifications.deliveredAlerts).toEqual([]);
+  });
+
+  it('deletes the files when the delivered alerts cannot be dismissed', async () => {
+    jest.spyOn(dependencies.notifications, 'dismissDeliveredAlerts').mockRejectedValue(new Error('Dismissal failed'));
+
+    await eraseEverything(dependencies);
+
+    expect(listPaths()).toEqual([]);
   });
 
   it('says so when files remain', async () => {
