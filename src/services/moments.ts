@@ -54,9 +54,13 @@ export async function readRestorableDraft(dependencies: Dependencies): Promise<M
 
 /** Deletes the files of those `photos` that the journal does not refer to, once a running save has finished. */
 export async function deleteUnsavedPhotoFiles(dependencies: Dependencies, photos: readonly Photo[]): Promise<void> {
-  const revision = await dependencies.journalStore.getLatestRevision();
-  const months = revision?.journal.months ?? {};
-  const unsavedPhotos = photos.filter((photo) => !findMoment(months, photo.momentId)?.photoIds.includes(photo.id));
+  const journal = await dependencies.journalStore.getLatestJournal();
+  if (!journal) {
+    return;
+  }
+  const unsavedPhotos = photos.filter(
+    (photo) => !findMoment(journal.months, photo.momentId)?.photoIds.includes(photo.id),
+  );
   await deletePhotoFiles(dependencies, unsavedPhotos);
 }
 

@@ -56,9 +56,8 @@ export async function pickAvatar(dependencies: Dependencies): Promise<string | u
 
 /** Deletes the file of `photoUri`, unless a person refers to it once a running save has finished. */
 export async function deleteUnusedAvatar(dependencies: Dependencies, photoUri: string | undefined): Promise<void> {
-  const revision = await dependencies.journalStore.getLatestRevision();
-  const people = revision?.journal.people ?? [];
-  if (photoUri !== undefined && !people.some((person) => person.photoUri === photoUri)) {
+  const journal = await dependencies.journalStore.getLatestJournal();
+  if (journal && photoUri !== undefined && !journal.people.some((person) => person.photoUri === photoUri)) {
     await deleteMediaFiles(dependencies, [photoUri]);
   }
 }

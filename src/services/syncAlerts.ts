@@ -22,8 +22,11 @@ interface AlertSyncResult {
 export async function syncAlerts({ notifications, journalStore }: Dependencies): Promise<AlertSyncResult> {
   const permission = await notifications.getPermission();
   const pendingAlerts = await notifications.listPendingAlerts();
+  const journal = await journalStore.getLatestJournal();
+  if (!journal) {
+    return { permission, expectedAlerts: [] };
+  }
   const now = new Date();
-  const { journal } = journalStore.getState();
   const expectedAlerts = buildAlertSchedule(journal, now);
 
   // Cancelling comes first, so the pending list never exceeds the system's limit.

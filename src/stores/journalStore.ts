@@ -17,8 +17,9 @@ import {
 export type LoadFailure = 'unreadable' | 'missing' | 'newerVersion';
 
 export interface JournalState {
+  /** At launch, `ready` can still become `unreadable`, because the older months are verified afterwards. */
   status: 'loading' | 'ready' | LoadFailure;
-  /** Empty until `status` is `ready`. */
+  /** Empty unless `status` is `ready`. */
   journal: Journal;
 }
 
@@ -32,6 +33,11 @@ export interface JournalStore extends Pick<StoreApi<JournalState>, 'getState' | 
   commitChanges(update: (journal: Journal) => Journal): Promise<void>;
   /** Commits `journal` whatever the `status`. Only for an import, restore or erase that the user confirmed. */
   replaceJournal(journal: Journal): Promise<void>;
+  /**
+   * Waits for the load and the queued commits. Resolves to `undefined` unless `status` is then `ready`.
+   * Code that deletes what the journal does not refer to must use this instead of `getState`.
+   */
+  getLatestJournal(): Promise<Journal | undefined>;
   /** Waits for the queued commits. Resolves to `undefined` after a failed load and before the first commit. */
   getLatestRevision(): Promise<Revision | undefined>;
 }
@@ -48,9 +54,14 @@ export function createJournalStore(storage: KeyValueStorage, createRevisionId: (
     try {
       currentRevision = await readCurrentRevision(storage);
       const journal = currentRevision?.journal ?? EMPTY_JOURNAL;
-      setState({ status: isJournalExpected && !currentRevision ? 'missing' : 'ready', journal });
-      // The Timeline renders meanwhile. Commits wait in the queue, so none runs on a damaged journal.
+      const status = isJournalExpected && !currentRevision ? 'missing' : 'ready';
+      const isRetry = getState().status !== 'loading';
+      if (!isRetry) {
+        // The Timeline renders during verification. Commits wait in the queue, so none runs on a damaged journal.
+        setState({ status, journal });
+      }
       await verifyMonths(journal);
+      setState({ status, journal });
     } catch (error) {
       currentRevision = undefined;
       setState({
@@ -80,6 +91,11 @@ export function createJournalStore(storage: KeyValueStorage, createRevisionId: (
     subscribe,
     loadJournal: ({ isJournalExpected }) => enqueueTask(() => loadRevision(isJournalExpected)),
     replaceJournal: (journal) => enqueueTask(() => persistJournal(journal)),
+    getLatestJournal: () =>
+      enqueueTask(async () => {
+        const { status, journal } = getState();
+        return status === 'ready' ? journal : undefined;
+      }),
     getLatestRevision: () => enqueueTask(async () => currentRevision),
     commitChanges: (update) =>
       enqueueTask(async () => {

@@ -55,6 +55,7 @@ export async function verifyMonths({ months }: Journal): Promise<void> {
     if (monthIndex > 0 && monthIndex % MONTH_BATCH_SIZE === 0) {
       await yieldToEventLoop();
     }
+    // Reading `moments` parses the month's records.
     if (month.moments.length === 0) {
       throw new Error(`The month shard at monthIndex ${monthIndex} has no moments`);
     }

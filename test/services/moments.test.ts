@@ -4,7 +4,7 @@ import { writeMomentDraft } from '../../src/services/momentDrafts';
 import { deleteMoment, discardMomentDraft, readRestorableDraft, saveMoment } from '../../src/services/moments';
 import { createDependenciesWithFiles } from '../support/backup';
 import { buildFilm, buildMoment, buildPhoto, buildPlan, buildReel } from '../support/builders';
-import { createTestDependencies, readStoredJournal } from '../support/device';
+import { createDamagedDevice, createTestDependencies, readStoredJournal, startLoading } from '../support/device';
 
 const moment = buildMoment({ id: 'dinner', photoIds: ['soup'], createdAt: '2020-01-01T10:00:00Z' });
 const photo = buildPhoto({ id: 'soup', momentId: 'dinner' });
@@ -112,6 +112,14 @@ it('keeps the photo files when a draft is discarded while its save is running', 
   await dependencies.files.writeFile('data/media/photos/soup.jpg', 'image');
 
   await Promise.all([saveMoment(dependencies, draft), discardMomentDraft(dependencies, draft)]);
+
+  expect(listFilePaths(dependencies)).toEqual(['data/media/photos/soup.jpg']);
+});
+
+it('keeps the saved photos when an edit is discarded before a damaged month is found', async () => {
+  const dependencies = await startLoading(await createDamagedDevice({ moments: [moment] }));
+
+  await expect(discardMomentDraft(dependencies, draft)).rejects.toThrow('got unreadable');
 
   expect(listFilePaths(dependencies)).toEqual(['data/media/photos/soup.jpg']);
 });

@@ -106,6 +106,15 @@ it('cancels the alerts of an erased journal, even without permission', async () 
   expect(listPendingTitles(dependencies)).toEqual([]);
 });
 
+it('keeps the pending alerts when the journal failed to load', async () => {
+  const dependencies = await createSyncedDependencies({ plans: [buildPlan()] });
+  await dependencies.storage.setItem('currentRevisionId', 'unknown');
+
+  await syncAlerts(await loadDependencies(dependencies));
+
+  expect(listPendingTitles(dependencies)).toEqual(['Ramen']);
+});
+
 it.each([
   ['keeps', '2027-01-12T19:10:00Z', ['Ramen']],
   ['cancels', '2027-01-12T20:00:00Z', []],

@@ -6,7 +6,14 @@ import { removeMoment, upsertMoment } from '../../src/domain/moment/momentUpdate
 import { createJournalStore } from '../../src/stores/journalStore';
 import { splitIntoChunks } from '../../src/stores/storageFormat';
 import { buildJournal, buildMoment } from '../support/builders';
-import { createDevice, createTestDependencies, loadDependencies, readStoredJournal } from '../support/device';
+import {
+  createDamagedDevice,
+  createDevice,
+  createTestDependencies,
+  loadDependencies,
+  readStoredJournal,
+  startLoading,
+} from '../support/device';
 
 const addMoment = (id) => (journal) => upsertMoment(journal, buildMoment({ id }), []);
 const listMomentIds = (journal) => listMoments(journal.months).map((moment) => moment.id);
@@ -78,27 +85,30 @@ describe('loadJournal', () => {
 });
 
 describe('a journal whose oldest month has damaged records', () => {
-  async function createDamagedDevice() {
-    const moments = Array.from({ length: 20 }, (_, index) =>
-      buildMoment({ startAt: `${2000 + index}-01-08T19:00:00Z` }),
-    );
-    const device = await createDevice({ moments });
-    const key = findKey(device.storage, 'shard:month-2000-01');
-    device.storage.values.set(key, device.storage.values.get(key).slice(0, -5));
-    return device;
-  }
-
   it('is reported as unreadable', async () => {
     const { journalStore } = await loadDependencies(await createDamagedDevice());
 
     expect(journalStore.getState().status).toBe('unreadable');
   });
 
+  it('is published before the damage is found', async () => {
+    const { journalStore } = await startLoading(await createDamagedDevice());
+
+    expect(journalStore.getState().status).toBe('ready');
+  });
+
+  it('is not published by a retry', async () => {
+    const { journalStore } = await loadDependencies(await createDamagedDevice());
+    const statuses: string[] = [];
+    journalStore.subscribe(({ status }) => statuses.push(status));
+
+    await journalStore.loadJournal({ isJournalExpected: true });
+
+    expect(statuses).toEqual(['unreadable']);
+  });
+
   it('refuses a commit that is requested before the damage is found', async () => {
-    const journalStore = createJournalStore((await createDamagedDevice()).storage, () => 'revision');
-    const firstState = new Promise((resolve) => journalStore.subscribe(resolve));
-    void journalStore.loadJournal({ isJournalExpected: true });
-    expect(await firstState).toMatchObject({ status: 'ready' });
+    const { journalStore } = await startLoading(await createDamagedDevice());
 
     await expect(
       journalStore.commitChanges((journal) => updateSettings(journal, { appearance: 'dark' })),

@@ -46,7 +46,7 @@ export function deleteExpiredExport({ files }: Dependencies, now: Date): Promise
  */
 export async function cleanUpFiles(dependencies: Dependencies, launchedAt: Date): Promise<void> {
   const { files, storage, journalStore } = dependencies;
-  if (journalStore.getState().status !== 'ready') {
+  if (!(await journalStore.getLatestJournal())) {
     return;
   }
   await deleteExpiredTemporaryFiles(files, 'temp', launchedAt);

@@ -11,8 +11,8 @@ import { writeMomentDraft } from '../../../src/services/momentDrafts';
 import { openJournal } from '../../../src/services/openJournal';
 import { deletePerson } from '../../../src/services/people';
 import { createDependenciesWithFiles } from '../../support/backup';
-import { buildPhoto } from '../../support/builders';
-import { createTestDependencies, type TestDependencies } from '../../support/device';
+import { buildMoment, buildPhoto } from '../../support/builders';
+import { createDamagedDevice, createTestDependencies, startLoading, type TestDependencies } from '../../support/device';
 
 let dependencies: TestDependencies;
 
@@ -216,6 +216,14 @@ describe('cleanUpFiles', () => {
     await dependencies.storage.setItem('currentRevisionId', 'lost');
 
     expect(await listPathsDeletedAfter(400)).toEqual([]);
+  });
+
+  it('keeps the media when it starts before a damaged month is found', async () => {
+    const device = await createDamagedDevice({ moments: [buildMoment({ photoIds: ['a'] })] });
+
+    await cleanUpFiles(await startLoading(device), addDays(Date.now(), 400));
+
+    expect(device.files.entries.has('data/media/photos/a.jpg')).toBe(true);
   });
 
   it('deletes media once a day', async () => {
