@@ -1,12 +1,11 @@
 import { listPersonFacts } from '../../src/domain/person/personFacts';
 import { formatLastMeetup, formatMeetupInterval } from '../../src/domain/person/personWording';
-import { countWeeklyMeetups } from '../../src/domain/person/weeklyMeetups';
-import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
+import { buildFormatter } from '../support/formatter';
 import { setTimeZone } from '../support/timeZone';
 
 const NOW = new Date('2027-01-09T12:00:00Z');
-const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: false }, 2027);
+const formatter = buildFormatter();
 
 function getFact(kind, { personFields = {}, startAt = '2027-01-01T19:00:00Z', now = NOW }) {
   const person = buildPerson({ id: 'sam', ...personFields });
@@ -88,26 +87,4 @@ it.each([
   ['2027-01-09T19:00:00Z', 'Last met: Not yet'],
 ])('describes an only moment at %s as "%s"', (startAt, expectedText) => {
   expect(formatLastMeetup([buildMoment({ startAt })], NOW)).toBe(expectedText);
-});
-
-describe('countWeeklyMeetups', () => {
-  function listMeetupWeeks(dates, weekStartsOn) {
-    const moments = dates.map((date) => buildMoment({ startAt: `${date}T19:00:00Z` }));
-    return countWeeklyMeetups(moments, weekStartsOn, NOW).filter((week) => week.meetupCount > 0);
-  }
-
-  it.each([
-    [0, '2027-01-03'],
-    [1, '2026-12-28'],
-  ])('with weekStartsOn %i counts Sunday 3 January in the week of %s', (weekStartsOn, weekStart) => {
-    expect(listMeetupWeeks(['2027-01-03', '2027-01-03'], weekStartsOn)).toEqual([{ weekStart, meetupCount: 2 }]);
-  });
-
-  it('omits the 53rd week', () => {
-    expect(listMeetupWeeks(['2026-01-11', '2026-01-10'], 0)).toEqual([{ weekStart: '2026-01-11', meetupCount: 1 }]);
-  });
-
-  it('omits a moment that has not started', () => {
-    expect(listMeetupWeeks(['2027-01-09'], 0)).toEqual([]);
-  });
 });

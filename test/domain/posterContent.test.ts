@@ -1,9 +1,9 @@
 import { buildMomentPoster, buildYearPoster, listPosterMoments } from '../../src/domain/poster/posterContent';
-import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import type { Moment } from '../../src/types/entities';
 import { buildFilm, buildJournal, buildMoment, buildPerson } from '../support/builders';
+import { buildFormatter } from '../support/formatter';
 
-const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: false }, 2027);
+const formatter = buildFormatter();
 const sam = buildPerson({ id: 'sam', name: 'Sam Okafor', notes: 'Private person note' });
 
 describe('buildMomentPoster', () => {

@@ -6,8 +6,8 @@ import {
   listTimelineDays,
   listTimelineWeeks,
 } from '../../src/domain/moment/timeline';
-import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import { buildJournal, buildMoment, buildPerson } from '../support/builders';
+import { buildFormatter } from '../support/formatter';
 import { setTimeZone } from '../support/timeZone';
 
 const SUNDAY = 0;
@@ -92,7 +92,7 @@ describe('a moment of several days', () => {
     ['2027-01-10', 'Trip until Jan 4'],
     ['2027-01-24', 'Trip until Jan 4 · 2 quiet weeks'],
   ])('describes the gap before the week of %s as "%s"', (laterWeekStart, expectedText) => {
-    const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: SUNDAY, uses24HourClock: false }, 2027);
+    const formatter = buildFormatter();
 
     expect(formatWeekGap(journal, '2026-12-27', laterWeekStart, formatter)).toBe(expectedText);
   });

@@ -1,12 +1,12 @@
 import { buildMoodCalendar, countLeadingCells, formatMoodCounts } from '../../src/domain/review/moodCalendar';
 import { formatMonthSummary, formatTypeSummary } from '../../src/domain/review/reviewWording';
 import { buildYearReview, countStartedMomentsByYear, findYearReel } from '../../src/domain/review/yearReview';
-import { createDateFormatter } from '../../src/domain/time/dateFormatter';
 import type { Moment } from '../../src/types/entities';
 import { buildFilm, buildJournal, buildMoment, buildPerson, buildReel } from '../support/builders';
+import { buildFormatter } from '../support/formatter';
 
 const NOW = new Date('2026-10-15T12:00:00Z');
-const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: false }, 2026);
+const formatter = buildFormatter();
 const people = [
   buildPerson({ id: 'sam' }),
   buildPerson({ id: 'mia' }),

@@ -4,13 +4,17 @@ import { writeMomentDraft } from '../../src/services/momentDrafts';
 import { deleteMoment, discardMomentDraft, readRestorableDraft, saveMoment } from '../../src/services/moments';
 import { createDependenciesWithFiles } from '../support/backup';
 import { buildFilm, buildMoment, buildPhoto, buildPlan, buildReel } from '../support/builders';
-import { createDamagedDevice, createTestDependencies, readStoredJournal, startLoading } from '../support/device';
+import {
+  createDamagedDevice,
+  createTestDependencies,
+  listFilePaths,
+  readStoredJournal,
+  startLoading,
+} from '../support/device';
 
 const moment = buildMoment({ id: 'dinner', photoIds: ['soup'], createdAt: '2020-01-01T10:00:00Z' });
 const photo = buildPhoto({ id: 'soup', momentId: 'dinner' });
 const draft = convertMomentToDraft(moment, [photo]);
-
-const listFilePaths = ({ files }) => [...files.entries.keys()];
 
 describe('saveMoment', () => {
   it('moves a back-dated moment and its photo records to the other month', async () => {
@@ -71,18 +75,24 @@ describe('deleteMoment', () => {
     expect(listFilePaths(dependencies)).toEqual([]);
   });
 
-  it('removes the references from reels and plans', async () => {
+  it('removes its photos from reels', async () => {
     const dependencies = await createTestDependencies({
       moments: [moment],
       reels: [buildReel({ photoIds: ['soup'] })],
-      plans: [buildPlan({ repeatYearly: true, momentId: 'dinner' })],
     });
 
     await deleteMoment(dependencies, 'dinner');
 
-    const { reels, plans } = await readStoredJournal(dependencies);
-    expect(reels[0].photoIds).toEqual([]);
-    expect(plans[0].momentId).toBeUndefined();
+    expect((await readStoredJournal(dependencies)).reels[0].photoIds).toEqual([]);
+  });
+
+  it('removes its id from a yearly plan', async () => {
+    const plans = [buildPlan({ repeatYearly: true, momentId: 'dinner' })];
+    const dependencies = await createTestDependencies({ moments: [moment], plans });
+
+    await deleteMoment(dependencies, 'dinner');
+
+    expect((await readStoredJournal(dependencies)).plans[0].momentId).toBeUndefined();
   });
 
   it('deletes the done plan that the moment came from', async () => {

@@ -3,13 +3,13 @@ import { createPersonDraft } from '../../src/domain/person/personDraft';
 import { updatePerson } from '../../src/domain/person/personUpdates';
 import { deletePerson, deleteUnusedAvatar, mergePeople, pickAvatar, savePerson } from '../../src/services/people';
 import { buildMoment, buildPerson, buildPlan, buildReel, buildReminder } from '../support/builders';
-import { createTestDependencies, readStoredJournal } from '../support/device';
+import { createTestDependencies, listFilePaths, readStoredJournal } from '../support/device';
 
 const AVATAR_PATH = 'data/media/avatars/sam.jpg';
 
 const sam = buildPerson({ id: 'sam', name: 'Sam', notes: 'No mushrooms', photoUri: 'avatars/sam.jpg' });
 
-async function createJournalWithSam(samuelFields = {}) {
+async function createDependenciesWithSam(samuelFields = {}) {
   const dependencies = await createTestDependencies({
     people: [sam, buildPerson({ id: 'samuel', name: 'Samuel', notes: 'Moves in April', ...samuelFields })],
     moments: [
@@ -38,7 +38,7 @@ async function readReferences(dependencies) {
 
 describe('savePerson', () => {
   it('keeps notes that changed while the form was open', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
     const draft = { ...createPersonDraft(sam), nickname: 'Sammy' };
     await dependencies.journalStore.commitChanges((journal) => updatePerson(journal, 'sam', { notes: 'Vegan now' }));
 
@@ -73,7 +73,7 @@ describe('savePerson', () => {
     ['keeps an unchanged avatar', 'avatars/sam.jpg', true],
     ['deletes a removed avatar', undefined, false],
   ])('%s', async (_description, photoUri, isFileExpected) => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
 
     await savePerson(dependencies, { ...createPersonDraft(sam), photoUri });
 
@@ -83,7 +83,7 @@ describe('savePerson', () => {
 
 describe('deletePerson', () => {
   it('removes every reference, and the reminders about the person', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
 
     await deletePerson(dependencies, 'sam');
 
@@ -97,7 +97,7 @@ describe('deletePerson', () => {
   });
 
   it('does not write a month without the person', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
     const setItem = jest.spyOn(dependencies.storage, 'setItem');
 
     await deletePerson(dependencies, 'sam');
@@ -108,7 +108,7 @@ describe('deletePerson', () => {
   });
 
   it('deletes the avatar', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
 
     await deletePerson(dependencies, 'sam');
 
@@ -116,7 +116,7 @@ describe('deletePerson', () => {
   });
 
   it('keeps the avatar when the commit fails', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
     jest.spyOn(dependencies.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
 
     await expect(deletePerson(dependencies, 'sam')).rejects.toThrow('Disk full');
@@ -127,7 +127,7 @@ describe('deletePerson', () => {
 
 describe('mergePeople', () => {
   it('moves every reference to the target, without duplicates', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
 
     await mergePeople(dependencies, 'samuel', 'sam');
 
@@ -144,7 +144,7 @@ describe('mergePeople', () => {
   });
 
   it('commits once', async () => {
-    const dependencies = await createJournalWithSam();
+    const dependencies = await createDependenciesWithSam();
     const onCommit = jest.fn();
     dependencies.journalStore.subscribe(onCommit);
 
@@ -157,7 +157,7 @@ describe('mergePeople', () => {
     ['keeps the source avatar when the target has none', undefined, true],
     ['deletes the source avatar when the target has one', 'avatars/samuel.jpg', false],
   ])('%s', async (_description, photoUri, isFileExpected) => {
-    const dependencies = await createJournalWithSam({ photoUri });
+    const dependencies = await createDependenciesWithSam({ photoUri });
 
     await mergePeople(dependencies, 'samuel', 'sam');
 
@@ -165,7 +165,7 @@ describe('mergePeople', () => {
   });
 
   it('changes nothing when the joined notes exceed the limit', async () => {
-    const dependencies = await createJournalWithSam({ notes: 'x'.repeat(4990) });
+    const dependencies = await createDependenciesWithSam({ notes: 'x'.repeat(4990) });
 
     await expect(mergePeople(dependencies, 'samuel', 'sam')).rejects.toThrow('5,000 characters');
 
@@ -173,7 +173,7 @@ describe('mergePeople', () => {
   });
 
   it.each(['sam', 'unknown'])('rejects merging sam into %s', async (targetId) => {
-    await expect(mergePeople(await createJournalWithSam(), targetId, 'sam')).rejects.toThrow(
+    await expect(mergePeople(await createDependenciesWithSam(), targetId, 'sam')).rejects.toThrow(
       'must identify two people',
     );
   });
@@ -185,7 +185,7 @@ describe('pickAvatar', () => {
     dependencies.photoPicker.selectedImages = [{}];
 
     expect(await pickAvatar(dependencies)).toBe('avatars/id-1.jpg');
-    expect([...dependencies.files.entries.keys()]).toEqual(['data/media/avatars/id-1.jpg']);
+    expect(listFilePaths(dependencies)).toEqual(['data/media/avatars/id-1.jpg']);
   });
 
   it('explains a file that cannot be decoded', async () => {

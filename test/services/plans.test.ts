@@ -41,19 +41,32 @@ describe('savePlanDraft', () => {
 });
 
 describe('markPlanHappened', () => {
-  it('adds the moment and closes the plan in one commit', async () => {
+  it('adds a moment with the title, start and people of the plan', async () => {
     const dependencies = await createTestDependencies({ people, plans: [plan] });
-    const commitListener = jest.fn();
-    dependencies.journalStore.subscribe(commitListener);
 
     const momentId = await markPlanHappened(dependencies, plan);
 
-    const journal = await readStoredJournal(dependencies);
-    expect(listMoments(journal.months)).toMatchObject([
+    expect(listMoments((await readStoredJournal(dependencies)).months)).toMatchObject([
       { id: momentId, type: 'other', note: 'Ramen', startAt: '2027-05-12T21:00:00Z', personIds: ['sam'] },
     ]);
-    expect(journal.plans).toMatchObject([{ state: 'done', momentId }]);
-    expect(commitListener).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the plan with the id of its moment', async () => {
+    const dependencies = await createTestDependencies({ people, plans: [plan] });
+
+    const momentId = await markPlanHappened(dependencies, plan);
+
+    expect((await readStoredJournal(dependencies)).plans).toMatchObject([{ state: 'done', momentId }]);
+  });
+
+  it('commits once', async () => {
+    const dependencies = await createTestDependencies({ people, plans: [plan] });
+    const onCommit = jest.fn();
+    dependencies.journalStore.subscribe(onCommit);
+
+    await markPlanHappened(dependencies, plan);
+
+    expect(onCommit).toHaveBeenCalledTimes(1);
   });
 
   it.each([plan, yearlyPlan])('adds one moment when called twice with repeatYearly $repeatYearly', async (target) => {

@@ -148,11 +148,16 @@ describe('rebuildReel', () => {
 });
 
 describe('deleteReel', () => {
-  it('removes the record and the video but no photo', async () => {
+  it('removes the record and its video', async () => {
     await deleteReel(dependencies, await renderAndSaveReel());
 
     expect((await readStoredJournal(dependencies)).reels).toEqual([]);
     expect(await listPaths('data/media/reels')).toEqual([]);
+  });
+
+  it('keeps the photos', async () => {
+    await deleteReel(dependencies, await renderAndSaveReel());
+
     expect(await listPaths('data/media/photos')).toHaveLength(5);
   });
 });

@@ -136,14 +136,18 @@ it('cancels an undelivered alert whose plan was deleted', async () => {
   expect(listPendingTitles(dependencies)).toEqual([]);
 });
 
-it('moves a birthday alert to 09:00 in a new time zone, and keeps the instant of a plan', async () => {
-  const dependencies = await createSyncedDependencies({ people: [sam], plans: [buildPlan()] });
-  setTimeZone('Asia/Tokyo');
+describe('in a new time zone', () => {
+  it.each([
+    ['moves a birthday alert to 09:00 local time', { people: [sam] }, '2027-02-01T09:00:00+09:00'],
+    ['keeps the instant of a plan alert', { plans: [buildPlan()] }, '2027-01-12T19:00:00Z'],
+  ])('%s', async (_description, content, expectedTime) => {
+    const dependencies = await createSyncedDependencies(content);
+    setTimeZone('Asia/Tokyo');
 
-  await syncAlerts(dependencies);
+    await syncAlerts(dependencies);
 
-  expect([...dependencies.notifications.pendingAlerts.values()]).toMatchObject([
-    { title: 'Ramen', fireAtMs: Date.parse('2027-01-12T19:00:00Z') },
-    { title: 'Sam’s birthday', fireAtMs: Date.parse('2027-02-01T09:00:00+09:00') },
-  ]);
+    expect([...dependencies.notifications.pendingAlerts.values()]).toMatchObject([
+      { fireAtMs: Date.parse(expectedTime) },
+    ]);
+  });
 });

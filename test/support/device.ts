@@ -2,6 +2,7 @@ import { createFakeAdapters, type FakeAdapters } from '../../dev/fakes/fakeAdapt
 import { resolveMediaPath } from '../../src/domain/mediaPaths';
 import { listPhotos } from '../../src/domain/moment/momentQueries';
 import { createDependencies, type Dependencies } from '../../src/services/dependencies';
+import type { FilePath } from '../../src/types/adapters/fileStore';
 import type { Journal } from '../../src/types/journal';
 import { buildJournal, buildMoment, type JournalContent } from './builders';
 
@@ -57,4 +58,8 @@ export async function createTestDependencies(content?: JournalContent): Promise<
 export async function readStoredJournal(device: FakeAdapters): Promise<Journal> {
   const { journalStore } = await loadDependencies(device);
   return journalStore.getState().journal;
+}
+
+export function listFilePaths({ files }: FakeAdapters): FilePath[] {
+  return [...files.entries.keys()];
 }

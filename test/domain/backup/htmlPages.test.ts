@@ -1,10 +1,10 @@
 import { buildHtmlPages } from '../../../src/domain/backup/htmlPages';
-import { createDateFormatter } from '../../../src/domain/time/dateFormatter';
 import { FULL_JOURNAL } from '../../support/backup';
 import { buildFilm, buildJournal, buildMoment, buildPerson, type JournalContent } from '../../support/builders';
+import { buildFormatter } from '../../support/formatter';
 
 async function renderPages(content: JournalContent) {
-  const formatter = createDateFormatter({ languageTag: 'en-US', weekStartsOn: 0, uses24HourClock: true }, 2027);
+  const formatter = buildFormatter({ uses24HourClock: true });
   const pages = await buildHtmlPages(buildJournal(content), formatter, async () => {});
   return Object.fromEntries(pages.map((page) => [page.fileName, page.html]));
 }
