@@ -8,3 +8,8 @@ export function getFieldErrors(schema: ZodType, value: unknown): Record<string, 
   }
   return errors;
 }
+
+/** Returns the first message for a single field's `value`, or `undefined` when it is valid. */
+export function getFieldError(schema: ZodType, value: unknown): string | undefined {
+  return schema.safeParse(value).error?.issues[0]?.message;
+}

@@ -41,7 +41,7 @@ export function updateRecords<Entity>(
   return records.some(isMatch) ? records.map((record) => (isMatch(record) ? update(record) : record)) : records;
 }
 
-/** Removes `id` from `ids` when present, and appends it otherwise. */
-export function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((existingId) => existingId !== id) : [...ids, id];
+/** Removes `value` from `values` when present, and appends it otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((otherValue) => otherValue !== value) : [...values, value];
 }

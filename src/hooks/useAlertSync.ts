@@ -11,7 +11,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useJournal } from './useJournal';
 
 /** Lets the first paint, or the closing animation of a form, finish first. */
-const SETTLE_DELAY_MS = 400;
+const DEBOUNCE_DELAY_MS = 400;
 
 /**
  * Syncs the pending alerts at launch, after every commit, at midnight and on every app state change.
@@ -49,14 +49,14 @@ export function useAlertSync(canPrompt: boolean): AlertPermission {
 
   const handleSyncTimeout = useEffectEvent(enqueueSync);
   useEffect(() => {
-    const timeoutId = setTimeout(() => handleSyncTimeout(), SETTLE_DELAY_MS);
+    const timeoutId = setTimeout(() => handleSyncTimeout(), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [journal, today]);
 
   const handlePromptTimeout = useEffectEvent(requestPermission);
   useEffect(() => {
     if (isPromptDue && canPrompt && isAppActive) {
-      const timeoutId = setTimeout(() => handlePromptTimeout(), SETTLE_DELAY_MS);
+      const timeoutId = setTimeout(() => handlePromptTimeout(), DEBOUNCE_DELAY_MS);
       return () => clearTimeout(timeoutId);
     }
   }, [isPromptDue, canPrompt, isAppActive]);

@@ -1,14 +1,13 @@
-import type { EraseButtonProps } from '../components/backup/EraseButton';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { confirmJournalReplacement } from '../services/appLock';
 import { eraseEverything } from '../services/backup/eraseEverything';
 import { useAsyncAction } from './useAsyncAction';
 
-/** Asks for confirmation, erases, then calls `onErased`. */
-export function useEraseEverything(onErased?: () => void): EraseButtonProps {
+/** Returns a function that asks for confirmation, erases and calls `onErased`, and whether it is running. */
+export function useEraseEverything(onErased?: () => void): [() => void, boolean] {
   const dependencies = useDependencies();
 
-  const [onErase, isErasing] = useAsyncAction('Couldn’t erase everything', async () => {
+  return useAsyncAction('Couldn’t erase everything', async () => {
     const isConfirmed = await confirmJournalReplacement(dependencies, {
       title: 'Erase everything?',
       message:
@@ -22,6 +21,4 @@ export function useEraseEverything(onErased?: () => void): EraseButtonProps {
       onErased?.();
     }
   });
-
-  return { isErasing, onErase };
 }

@@ -1,7 +1,7 @@
 import type { PeopleSelection } from '../components/person/PeopleField';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { createPerson, listRecentPeople } from '../domain/person/people';
-import { toggleId } from '../domain/records';
+import { toggleValue } from '../domain/records';
 import { useAsyncAction } from './useAsyncAction';
 import { useJournal } from './useJournal';
 
@@ -25,7 +25,7 @@ export function usePeopleSelection(
     people,
     recentPeople: listRecentPeople({ months, people }, RECENT_PERSON_COUNT),
     selectedIds,
-    togglePerson: (personId) => onChange(toggleId(selectedIds, personId)),
+    togglePerson: (personId) => onChange(toggleValue(selectedIds, personId)),
     addPerson,
   };
 }

@@ -19,7 +19,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useCloseScreen } from './useCloseScreen';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useJournal } from './useJournal';
-import { usePersonDeletion } from './usePersonRemoval';
+import { usePersonDeletion } from './usePersonDeletion';
 import { useSaveToasts } from './useSaveToasts';
 
 interface PersonForm {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { PhotoLibraryExport } from '../components/story/PhotoLibraryNotice';
+import type { PhotoLibraryExport } from '../components/story/PhotoLibraryBanner';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { getMediaFilePath } from '../services/mediaFiles';
 import { useAsyncAction } from './useAsyncAction';
@@ -20,6 +20,12 @@ export function usePhotoLibrary(mediaPath: string | undefined): PhotoLibrary {
     setLastResult({ mediaPath: addedMediaPath, outcome });
   });
 
+  function addFile(): void {
+    if (mediaPath !== undefined) {
+      void addMediaFile(mediaPath);
+    }
+  }
+
   async function offerFile(savedMediaPath: string, dialogTitle: string): Promise<void> {
     const isAccepted = await dependencies.dialogs.requestConfirmation({
       title: dialogTitle,
@@ -35,7 +41,7 @@ export function usePhotoLibrary(mediaPath: string | undefined): PhotoLibrary {
   return {
     outcome: lastResult?.mediaPath === mediaPath ? lastResult?.outcome : undefined,
     isAdding,
-    addFile: () => mediaPath !== undefined && addMediaFile(mediaPath),
+    addFile,
     offerFile,
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PhotoSelection } from '../components/story/SelectablePhotoGrid';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { toggleId } from '../domain/records';
+import { toggleValue } from '../domain/records';
 import { listPhotoReferences, listSelectedPhotos, resolvePhotoReference } from '../domain/reel/photoSelection';
 import type { Moment } from '../types/entities';
 import { useJournal } from './useJournal';
@@ -32,7 +32,7 @@ export function usePhotoSelection({
   }
 
   function togglePhoto(photoId: string): void {
-    const toggledIds = toggleId(selectedIds, photoId);
+    const toggledIds = toggleValue(selectedIds, photoId);
     if (toggledIds.length > maxCount) {
       void dialogs.showMessage({
         title: `Up to ${maxCount} photos`,

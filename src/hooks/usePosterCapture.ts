@@ -1,7 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-import type { PhotoLibraryExport } from '../components/story/PhotoLibraryNotice';
+import type { PhotoLibraryExport } from '../components/story/PhotoLibraryBanner';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { saveStoryPoster, shareStoryPoster } from '../services/storyPosters';
 import { playSuccessHaptic } from '../theme/haptics';

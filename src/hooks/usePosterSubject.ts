@@ -18,6 +18,7 @@ import type { RouteParams } from '../types/navigation';
 import { useJournal } from './useJournal';
 import { usePhotoSelection } from './usePhotoSelection';
 
+const MIN_MOMENT_COUNT = 1;
 const PRESELECTED_YEAR_PHOTO_COUNT = 3;
 
 interface PosterSubject {
@@ -36,13 +37,13 @@ interface PosterSubject {
 /** Resolves the moment or the person's year that a poster shows, and holds the options that change its content. */
 export function usePosterSubject(params: RouteParams['PosterCreate']): PosterSubject {
   const journal = useJournal();
-  const formatter = useLocale();
+  const locale = useLocale();
   const [now] = useState(() => new Date());
   const moment = 'momentId' in params ? findMoment(journal.months, params.momentId) : undefined;
   const person = 'personId' in params ? findById(journal.people, params.personId) : undefined;
   const [personMoments] = useState(() => (person ? listPosterMoments(journal.months, person.id, now) : []));
   const yearCounts = countMomentsByYear(personMoments);
-  const [year, setYear] = useState(() => chooseDefaultYear(yearCounts, 1, now));
+  const [year, setYear] = useState(() => chooseDefaultYear(yearCounts, MIN_MOMENT_COUNT, now));
   const [isNoteShown, setIsNoteShown] = useState(false);
 
   const moments = moment ? [moment] : filterYearMoments(personMoments, year);
@@ -58,9 +59,9 @@ export function usePosterSubject(params: RouteParams['PosterCreate']): PosterSub
 
   function buildContent(): PosterContent | undefined {
     if (moment) {
-      return buildMomentPoster(getMomentDetails(journal, moment), isNoteShown, formatter);
+      return buildMomentPoster(getMomentDetails(journal, moment), isNoteShown, locale);
     }
-    return person && moments.length > 0 ? buildYearPoster(person, year, moments, formatter) : undefined;
+    return person && moments.length > 0 ? buildYearPoster(person, year, moments, locale) : undefined;
   }
 
   return {

@@ -18,7 +18,7 @@ export function useRecovery(): Recovery {
   const isUpdateRequired = useStore(journalStore, (state) => state.status === 'newerVersion');
   const [snapshot, setSnapshot] = useState<Snapshot>();
   const [isReadingSnapshot, setIsReadingSnapshot] = useState(true);
-  const { isErasing, onErase } = useEraseEverything();
+  const [onErase, isErasing] = useEraseEverything();
 
   useEffect(() => {
     void readSnapshot(dependencies).then((storedSnapshot) => {

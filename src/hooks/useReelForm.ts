@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ReelFormState } from '../components/reel/ReelForm';
 import { MAX_REEL_PHOTO_COUNT, MIN_REEL_PHOTO_COUNT } from '../constants/limits';
+import { getFieldError } from '../domain/fieldErrors';
 import { chooseDefaultYear } from '../domain/moment/yearCounts';
 import {
   chooseInitialScope,
@@ -50,7 +51,7 @@ export function useReelForm(requestedScope: Partial<ReelScope>): ReelFormResult 
       defaultYear,
       defaultTitle,
       titleText: typedTitle ?? defaultTitle,
-      titleError: titleSchema.safeParse(title).error?.issues[0]?.message,
+      titleError: getFieldError(titleSchema, title),
       showCaptions,
       selection,
       setScope,

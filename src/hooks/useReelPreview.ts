@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { PhotoLibraryExport } from '../components/story/PhotoLibraryNotice';
+import type { PhotoLibraryExport } from '../components/story/PhotoLibraryBanner';
 import { useDependencies } from '../contexts/DependenciesContext';
 import type { ReelScope } from '../domain/reel/reelScopes';
 import type { RenderedReel } from '../services/reelRendering';

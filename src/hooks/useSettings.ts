@@ -10,6 +10,7 @@ export function useSettings(): [Settings, (changes: Partial<Settings>) => Promis
   const dependencies = useDependencies();
   const settings = useStore(dependencies.journalStore, (state) => state.journal.settings);
 
+  // `useAsyncAction` would ignore a change that is made while an earlier one is being saved.
   async function saveSettings(changes: Partial<Settings>): Promise<void> {
     try {
       await dependencies.journalStore.commitChanges((journal) => updateSettings(journal, changes));

@@ -18,11 +18,11 @@ export function AppNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const [isReady, setIsReady] = useState(false);
-  const isLocked = useIsAppLocked();
-  useDraftRestoration(navigationRef, isReady && !isLocked);
-  useNotificationRouting(navigationRef);
-  useJournalMaintenance();
+  const isAppLocked = useIsAppLocked();
   const isInterruptible = useIsInterruptible(navigationRef);
+  useDraftRestoration(navigationRef, isReady && !isAppLocked);
+  useNotificationRouting(navigationRef, isInterruptible);
+  useJournalMaintenance();
   const alertPermission = useAlertSync(isInterruptible);
 
   const navigationTheme = {

@@ -5,14 +5,13 @@ import { findById } from '../domain/records';
 import type { AlertTarget } from '../types/adapters/notifications';
 import type { Journal } from '../types/journal';
 import type { NavigationRef, RouteParams } from '../types/navigation';
-import { isNavigatorIdle, useIsInterruptible } from './useIsInterruptible';
+import { isNavigatorIdle } from './useIsInterruptible';
 
 type TargetRoute = { [Name in keyof RouteParams]: { name: Name; params: RouteParams[Name] } }[keyof RouteParams];
 
 /** Opens the target of a tapped notification above Timeline. A tap waits while the app is locked or a form is open. */
-export function useNotificationRouting(navigationRef: NavigationRef): void {
+export function useNotificationRouting(navigationRef: NavigationRef, isInterruptible: boolean): void {
   const { notifications, journalStore } = useDependencies();
-  const isInterruptible = useIsInterruptible(navigationRef);
   const pendingTargetRef = useRef<AlertTarget>(undefined);
 
   const openPendingTarget = useEffectEvent(() => {

@@ -22,7 +22,7 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
           <EmptyState
             icons={['images', 'heart', 'people']}
             title="Welcome back"
-            message={describeImport(importedCounts)}
+            message={formatImportSummary(importedCounts)}
           >
             <Button label="Open Timeline" onPress={() => navigation.reset({ routes: [{ name: 'Timeline' }] })} />
           </EmptyState>
@@ -34,7 +34,7 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
   );
 }
 
-function describeImport({ moments, people, photos }: JournalCounts): string {
+function formatImportSummary({ moments, people, photos }: JournalCounts): string {
   const peopleText = formatCount(people, 'person', 'people');
   return `${formatCount(moments, 'moment')}, ${peopleText} and ${formatCount(photos, 'photo')} are on this phone.`;
 }

@@ -11,6 +11,7 @@ import { SearchField } from '../components/common/SearchField';
 import { TextField } from '../components/common/TextField';
 import { FilmSearchContent } from '../components/film/FilmSearchContent';
 import { useDependencies } from '../contexts/DependenciesContext';
+import { getFieldError } from '../domain/fieldErrors';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useFilmSearch } from '../hooks/useFilmSearch';
 import { storeSearchResult, storeTypedFilm } from '../services/films';
@@ -27,8 +28,8 @@ export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): Rea
   const [selectedResultId, setSelectedResultId] = useState<string>();
   const [searchState, retrySearch] = useFilmSearch(text);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const titleValidation = titleSchema.safeParse(text);
-  const titleError = text.trim() === '' ? undefined : titleValidation.error?.issues[0]?.message;
+  const validationError = getFieldError(titleSchema, text);
+  const titleError = text.trim() === '' ? undefined : validationError;
 
   const [attachFilm, isSaving] = useAsyncAction('Couldn’t add this film', async (result?: FilmSearchResult) => {
     setSelectedResultId(result?.id);
@@ -46,7 +47,7 @@ export function FilmSearchScreen({ navigation }: ScreenProps<'FilmSearch'>): Rea
   }
 
   const inputProps = { value: text, onChangeText: handleTextChange, autoFocus: true, autoCapitalize: 'words' } as const;
-  const buttonProps = { isDisabled: !titleValidation.success, onPress: () => attachFilm() };
+  const buttonProps = { isDisabled: validationError !== undefined, onPress: () => attachFilm() };
 
   if (!dependencies.filmSource) {
     return (

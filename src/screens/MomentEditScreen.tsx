@@ -31,7 +31,7 @@ export function MomentEditScreen(screenProps: ScreenProps<'MomentEdit'>): ReactN
   const peopleSelection = usePeopleSelection(draft.personIds, (personIds) => setFieldValue('personIds', personIds));
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  function submitForm(): void {
+  function handleSave(): void {
     Keyboard.dismiss();
     if (draft.type === undefined || errors.endAt !== undefined) {
       // These errors are shown near the top, which a long note can push out of view.
@@ -90,7 +90,7 @@ export function MomentEditScreen(screenProps: ScreenProps<'MomentEdit'>): ReactN
         />
       </ScrollContent>
       <ActionBar>
-        <Button label="Save" isLoading={isSaving} isDisabled={draftPhotos.isImporting} onPress={submitForm} />
+        <Button label="Save" isLoading={isSaving} isDisabled={draftPhotos.isImporting} onPress={handleSave} />
       </ActionBar>
     </Screen>
   );

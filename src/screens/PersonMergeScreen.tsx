@@ -10,7 +10,7 @@ import { MergeTargetField } from '../components/person/MergeTargetField';
 import { previewMerge } from '../domain/person/personMerge';
 import { findById } from '../domain/records';
 import { useJournal } from '../hooks/useJournal';
-import { usePersonMerge } from '../hooks/usePersonRemoval';
+import { usePersonMerge } from '../hooks/usePersonMerge';
 import type { Person } from '../types/entities';
 import type { ScreenProps } from '../types/navigation';
 

@@ -19,7 +19,7 @@ import { useNow } from '../contexts/ClockContext';
 import { useLocale } from '../contexts/LocaleContext';
 import { findMoment, getMomentDetails } from '../domain/moment/momentQueries';
 import { summarizePlanAlert } from '../domain/plan/alertWording';
-import { getPlanStatus } from '../domain/plan/plans';
+import { canCompletePlan, getPlanStatus } from '../domain/plan/plans';
 import { findById, findByIds } from '../domain/records';
 import { useJournal } from '../hooks/useJournal';
 import { usePlanActions } from '../hooks/usePlanActions';
@@ -56,8 +56,6 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
   const people = findByIds(journal.people, plan.personIds);
   const moment = plan.momentId === undefined ? undefined : findMoment(journal.months, plan.momentId);
   const alertSummary = summarizePlanAlert(journal, plan, locale, now);
-  // An answered yearly plan is upcoming again at once, where a second tap would answer next year's too.
-  const canMarkHappened = status === 'unanswered' || (isUpcoming && !plan.repeatYearly);
   const headerButtons = (
     <>
       <IconButton icon="trash-outline" label="Delete plan" onPress={() => deletePlan(plan)} />
@@ -102,7 +100,7 @@ export function PlanDetailScreen({ route, navigation }: ScreenProps<'PlanDetail'
           </Section>
         )}
       </ScrollContent>
-      {canMarkHappened && (
+      {canCompletePlan(plan, now) && (
         <ActionBar>
           <Button
             variant={isUpcoming ? 'secondary' : 'primary'}

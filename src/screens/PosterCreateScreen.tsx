@@ -7,14 +7,14 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SwitchRow } from '../components/common/SwitchRow';
+import { YearChips } from '../components/common/YearChips';
 import { PosterCanvas } from '../components/poster/PosterCanvas';
 import { PosterPhotoPicker } from '../components/poster/PosterPhotoPicker';
 import { PosterThemePicker } from '../components/poster/PosterThemePicker';
-import { PhotoLibraryNotice } from '../components/story/PhotoLibraryNotice';
-import { SkippedPhotosNotice } from '../components/story/SkippedPhotosNotice';
+import { PhotoLibraryBanner } from '../components/story/PhotoLibraryBanner';
+import { SkippedPhotosBanner } from '../components/story/SkippedPhotosBanner';
 import { StoryActionBar } from '../components/story/StoryActionBar';
 import { StoryFrame } from '../components/story/StoryFrame';
-import { YearChips } from '../components/story/YearChips';
 import { usePosterCapture } from '../hooks/usePosterCapture';
 import { usePosterPhotos } from '../hooks/usePosterPhotos';
 import { usePosterSubject } from '../hooks/usePosterSubject';
@@ -53,8 +53,8 @@ export function PosterCreateScreen({ navigation, route }: ScreenProps<'PosterCre
   return (
     <Screen title={SCREEN_TITLE} exitButton="close">
       <ScrollContent>
-        <PhotoLibraryNotice outcome={photoLibrary.outcome} isNewlySaved={isSaved} />
-        <SkippedPhotosNotice skippedCount={posterPhotos.skippedCount} />
+        <PhotoLibraryBanner outcome={photoLibrary.outcome} isNewlySaved={isSaved} />
+        <SkippedPhotosBanner skippedCount={posterPhotos.skippedCount} />
         {subject.years.length > 1 && (
           <YearChips years={subject.years} selectedYear={subject.year} onChange={subject.setYear} />
         )}

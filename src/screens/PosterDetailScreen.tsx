@@ -7,7 +7,7 @@ import { IconButton } from '../components/common/IconButton';
 import { MediaImage } from '../components/common/MediaImage';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { PhotoLibraryNotice } from '../components/story/PhotoLibraryNotice';
+import { PhotoLibraryBanner } from '../components/story/PhotoLibraryBanner';
 import { StoryActionBar } from '../components/story/StoryActionBar';
 import { StoryFrame } from '../components/story/StoryFrame';
 import { useDependencies } from '../contexts/DependenciesContext';
@@ -33,7 +33,7 @@ function PosterDetail({ poster }: { poster: StoryPoster }): ReactNode {
   const path = getMediaFilePath(dependencies, poster.fileUri);
   const fileStatus = useFileStatus(path);
   const photoLibrary = usePhotoLibrary(poster.fileUri);
-  const confirmDeletion = useStoryDeletion('poster', () => deleteStoryPoster(dependencies, poster));
+  const requestDeletion = useStoryDeletion('poster', () => deleteStoryPoster(dependencies, poster));
   const [sharePoster] = useAsyncAction('Couldn’t share this poster', () =>
     dependencies.sharing.shareFile(path, POSTER_MIME_TYPE),
   );
@@ -47,7 +47,7 @@ function PosterDetail({ poster }: { poster: StoryPoster }): ReactNode {
             title="This poster’s picture is missing"
             message={`You can make “${poster.title}” again from its moment or person.`}
           >
-            <Button variant="danger" label="Delete poster" onPress={confirmDeletion} />
+            <Button variant="danger" label="Delete poster" onPress={requestDeletion} />
           </EmptyState>
         </ScrollContent>
       </Screen>
@@ -58,10 +58,10 @@ function PosterDetail({ poster }: { poster: StoryPoster }): ReactNode {
     <Screen
       title="Story poster"
       exitButton="back"
-      trailing={<IconButton icon="trash-outline" label="Delete poster" onPress={confirmDeletion} />}
+      trailing={<IconButton icon="trash-outline" label="Delete poster" onPress={requestDeletion} />}
     >
       <ScrollContent>
-        <PhotoLibraryNotice outcome={photoLibrary.outcome} />
+        <PhotoLibraryBanner outcome={photoLibrary.outcome} />
         <StoryFrame
           renderContent={() => (
             <View accessible role="img" aria-label={poster.title} style={styles.fill}>

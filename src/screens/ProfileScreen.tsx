@@ -2,18 +2,18 @@ import { useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DataSection } from '../components/backup/DataSection';
-import { EraseButton } from '../components/backup/EraseButton';
+import { JournalCountsCard } from '../components/backup/JournalCountsCard';
+import { Button } from '../components/common/Button';
 import { HubBar } from '../components/common/HubBar';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { Section } from '../components/common/Section';
-import { StatisticsCard } from '../components/common/StatisticsCard';
 import { SwitchRow } from '../components/common/SwitchRow';
 import { NotificationSettings } from '../components/plan/NotificationSettings';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
-import { listMoments, listPhotos } from '../domain/moment/momentQueries';
+import { countJournalRecords } from '../domain/backup/journalCounts';
 import { useAppLockSetting } from '../hooks/useAppLockSetting';
 import { useDataSection } from '../hooks/useDataSection';
 import { useEraseEverything } from '../hooks/useEraseEverything';
@@ -23,23 +23,18 @@ import { useSettings } from '../hooks/useSettings';
 import type { ScreenProps } from '../types/navigation';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
-  const { months, people } = useJournal();
+  const counts = countJournalRecords(useJournal());
   const [settings, saveSettings] = useSettings();
   const notificationSettings = useNotificationSettings();
   const [isAppLockEnabled, setAppLockEnabled] = useAppLockSetting();
   const dataSection = useDataSection();
-  const erasure = useEraseEverything(() => navigation.replace('Timeline'));
+  const [requestErasure, isErasing] = useEraseEverything(() => navigation.replace('Timeline'));
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const statistics = [
-    { label: 'Moments', count: listMoments(months).length },
-    { label: 'People', count: people.length },
-    { label: 'Photos', count: listPhotos(months).length },
-  ];
 
   return (
     <Screen title="Profile">
       <ScrollContent ref={scrollViewRef}>
-        <StatisticsCard statistics={statistics} />
+        <JournalCountsCard counts={counts} />
         <RowGroup>
           <ListRow
             icon="sparkles-outline"
@@ -68,7 +63,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
             <ListRow icon="film-outline" title="Film database" onPress={() => navigation.navigate('Attribution')} />
           </RowGroup>
         </Section>
-        <EraseButton {...erasure} />
+        <Button
+          label="Erase everything"
+          variant="danger"
+          icon="trash-outline"
+          isLoading={isErasing}
+          onPress={requestErasure}
+        />
       </ScrollContent>
       <HubBar onScrollToTop={() => scrollViewRef.current?.scrollTo({ y: 0 })} />
     </Screen>

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { ImportSteps } from '../components/backup/ImportSteps';
 import { RecoveryOptions } from '../components/backup/RecoveryOptions';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { useBackupImport } from '../hooks/useBackupImport';
+import { useHardwareBackButton } from '../hooks/useHardwareBackButton';
 import { useRecovery } from '../hooks/useRecovery';
 
 /** Shown in place of the navigator when the journal fails to load. */
@@ -27,18 +27,12 @@ function RecoveryImport({ onClose }: { onClose: () => void }): ReactNode {
   const { steps } = useBackupImport();
   const canClose = steps.progress === undefined;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
+  useHardwareBackButton(() => {
+    if (canClose) {
+      onClose();
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (canClose) {
-        onClose();
-      }
-      return true;
-    });
-    return () => subscription.remove();
-  }, [canClose, onClose]);
+    return true;
+  });
 
   return (
     <Screen

@@ -6,8 +6,8 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { ReelForm } from '../components/reel/ReelForm';
 import { ReelPlayer } from '../components/reel/ReelPlayer';
 import { ReelProgress } from '../components/reel/ReelProgress';
-import { PhotoLibraryNotice } from '../components/story/PhotoLibraryNotice';
-import { SkippedPhotosNotice } from '../components/story/SkippedPhotosNotice';
+import { PhotoLibraryBanner } from '../components/story/PhotoLibraryBanner';
+import { SkippedPhotosBanner } from '../components/story/SkippedPhotosBanner';
 import { StoryActionBar } from '../components/story/StoryActionBar';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { formatReelLength } from '../domain/reel/reelWording';
@@ -41,8 +41,8 @@ export function ReelCreateScreen({ navigation, route }: ScreenProps<'ReelCreate'
     return (
       <Screen title="Your reel" exitButton="close" trailing={headerButton}>
         <ScrollContent>
-          <PhotoLibraryNotice outcome={photoLibrary.outcome} isNewlySaved={isSaved} />
-          <SkippedPhotosNotice skippedCount={content.photos.length - photoCount} />
+          <PhotoLibraryBanner outcome={photoLibrary.outcome} isNewlySaved={isSaved} />
+          <SkippedPhotosBanner skippedCount={content.photos.length - photoCount} />
           <ReelPlayer path={renderedReel.path} title={renderedReel.title} details={formatReelLength(photoCount)} />
         </ScrollContent>
         <StoryActionBar
@@ -61,7 +61,7 @@ export function ReelCreateScreen({ navigation, route }: ScreenProps<'ReelCreate'
         <ReelForm form={form} onSubmit={renderPreview} />
       ) : (
         <ReelProgress
-          fraction={progress}
+          progress={progress}
           coverPhoto={content.photos[0]?.photo}
           overlay={overlay}
           overlayRef={overlayRef}

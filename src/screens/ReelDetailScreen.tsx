@@ -6,8 +6,8 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { MissingReelState } from '../components/reel/MissingReelState';
 import { ReelPlayer } from '../components/reel/ReelPlayer';
 import { ReelProgress } from '../components/reel/ReelProgress';
-import { PhotoLibraryNotice } from '../components/story/PhotoLibraryNotice';
-import { SkippedPhotosNotice } from '../components/story/SkippedPhotosNotice';
+import { PhotoLibraryBanner } from '../components/story/PhotoLibraryBanner';
+import { SkippedPhotosBanner } from '../components/story/SkippedPhotosBanner';
 import { StoryActionBar } from '../components/story/StoryActionBar';
 import { MIN_REEL_PHOTO_COUNT } from '../constants/limits';
 import { useDependencies } from '../contexts/DependenciesContext';
@@ -44,7 +44,7 @@ function ReelDetail({ reel }: { reel: Reel }): ReactNode {
   const photoLibrary = usePhotoLibrary(reel.fileUri);
   const { progress, overlay, overlayRef, runRender, cancelRender } = useReelRenderer();
   const [skippedCount, setSkippedCount] = useState(0);
-  const confirmDeletion = useStoryDeletion('reel', () => deleteReel(dependencies, reel));
+  const requestDeletion = useStoryDeletion('reel', () => deleteReel(dependencies, reel));
 
   const [shareReel] = useAsyncAction('Couldn’t share this reel', () =>
     dependencies.sharing.shareFile(path, REEL_MIME_TYPE),
@@ -59,7 +59,7 @@ function ReelDetail({ reel }: { reel: Reel }): ReactNode {
     return (
       <Screen title={title} exitButton="back">
         <ReelProgress
-          fraction={progress}
+          progress={progress}
           coverPhoto={findCoverPhoto(months, reel)}
           overlay={overlay}
           overlayRef={overlayRef}
@@ -75,20 +75,20 @@ function ReelDetail({ reel }: { reel: Reel }): ReactNode {
     <Screen
       title={title}
       exitButton="back"
-      trailing={<IconButton icon="trash-outline" label="Delete reel" onPress={confirmDeletion} />}
+      trailing={<IconButton icon="trash-outline" label="Delete reel" onPress={requestDeletion} />}
     >
       {fileStatus === 'missing' && (
         <MissingReelState
           canRebuild={reel.photoIds.length >= MIN_REEL_PHOTO_COUNT}
           onRebuild={startRebuild}
-          onDelete={confirmDeletion}
+          onDelete={requestDeletion}
         />
       )}
       {fileStatus === 'present' && (
         <>
           <ScrollContent>
-            <PhotoLibraryNotice outcome={photoLibrary.outcome} />
-            <SkippedPhotosNotice skippedCount={skippedCount} />
+            <PhotoLibraryBanner outcome={photoLibrary.outcome} />
+            <SkippedPhotosBanner skippedCount={skippedCount} />
             <ReelPlayer path={path} title={title} details={details} />
           </ScrollContent>
           <StoryActionBar photoLibrary={photoLibrary} onShare={shareReel} />

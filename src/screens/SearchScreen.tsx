@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -13,18 +13,9 @@ import { SearchIntroduction } from '../components/search/SearchIntroduction';
 import { SearchResultList } from '../components/search/SearchResultList';
 import { listMomentYears } from '../domain/moment/momentCounts';
 import { listPlaceSuggestions } from '../domain/moment/placeSuggestions';
-import { findById } from '../domain/records';
-import {
-  EMPTY_FILTERS,
-  hasFilters,
-  parseSearchTerms,
-  searchMoments,
-  searchPeople,
-  type SearchCriteria,
-  type SearchFilters,
-} from '../domain/search/search';
+import { EMPTY_FILTERS } from '../domain/search/search';
 import { useJournal } from '../hooks/useJournal';
-import { useSearchIndex } from '../hooks/useSearchIndex';
+import { useSearch } from '../hooks/useSearch';
 import { SPACING } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
 
@@ -32,27 +23,11 @@ const NO_RESULTS_TITLE = 'No moments found';
 
 export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactNode {
   const journal = useJournal();
-  const { index, isIndexing } = useSearchIndex(journal);
-  const [enteredCriteria, setCriteria] = useState<SearchCriteria>({
-    query: params?.query ?? '',
-    filters: { ...EMPTY_FILTERS, years: params ? [params.year] : [] },
-  });
-  // A person can be deleted or merged on a screen above this one. A new `criteria` object scrolls to the top.
-  const criteria = useMemo(() => {
-    const personIds = enteredCriteria.filters.personIds.filter((personId) => findById(journal.people, personId));
-    return { ...enteredCriteria, filters: { ...enteredCriteria.filters, personIds } };
-  }, [enteredCriteria, journal.people]);
-  const isFiltered = hasFilters(criteria.filters);
-  const hasCriteria = isFiltered || parseSearchTerms(criteria.query).length > 0;
-  const moments = hasCriteria ? searchMoments(index, criteria) : [];
-  // Filters describe moments, so no person can pass one.
-  const people = isFiltered ? [] : searchPeople(journal.people, criteria.query);
+  const { criteria, hasCriteria, isFiltered, moments, people, isIndexing, setQuery, setFilters } = useSearch(params);
   const recentPlaceNames = listPlaceSuggestions(journal.months, '');
   const hasNoResults = hasCriteria && moments.length === 0 && people.length === 0 && !isIndexing;
   useAnnouncement(hasNoResults ? NO_RESULTS_TITLE : undefined);
 
-  const setQuery = (query: string): void => setCriteria({ ...criteria, query });
-  const setFilters = (filters: SearchFilters): void => setCriteria({ ...criteria, filters });
   const clearFilters = (): void => setFilters(EMPTY_FILTERS);
 
   function openPerson(personId: string): void {
@@ -89,7 +64,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         criteria={criteria}
         people={people}
         moments={moments}
-        isIncomplete={isIndexing}
+        isIndexing={isIndexing}
         onOpenPerson={openPerson}
         onOpenMoment={openMoment}
       />

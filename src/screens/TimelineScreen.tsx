@@ -84,7 +84,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
                 <EventSection {...upcomingEvents} />
               </View>
             }
-            ListFooterComponent={<View style={styles.addButtonClearance} />}
+            ListFooterComponent={<View style={styles.addButtonSpacer} />}
           />
           <AddMomentButton onPress={addMoment} />
         </View>
@@ -106,5 +106,5 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
 const styles = StyleSheet.create({
   body: { flex: 1 },
   listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  addButtonClearance: { height: ADD_BUTTON_SIZE },
+  addButtonSpacer: { height: ADD_BUTTON_SIZE },
 });

@@ -190,7 +190,7 @@ describe('with the moment form open', () => {
     expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   });
 
-  it('locks after a long absence that began in the photo picker', async () => {
+  it('locks after 10 minutes in the photo picker', async () => {
     await openPhotoPickerFor(device, 600_000);
 
     expect(screen.getByText('Fondly is locked')).toBeOnTheScreen();

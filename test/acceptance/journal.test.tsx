@@ -15,7 +15,7 @@ import {
 const sam = buildPerson({ id: 'sam', name: 'Sam' });
 const mia = buildPerson({ id: 'mia', name: 'Mia' });
 
-async function openSamProfile() {
+async function navigateToSamProfile() {
   await pressControl('tab', 'People');
   await pressButton(/^Sam, /);
 }
@@ -47,7 +47,7 @@ it('check 2: saving a moment', async () => {
   await pressButton('Today, Dinner with Sam');
   expect(screen.getByRole('button', { name: /^Dinner with Sam.*Good$/ })).toBeOnTheScreen();
   await pressButton('Back');
-  await openSamProfile();
+  await navigateToSamProfile();
   expect(screen.getByText('Last met today · 1 moment together')).toBeOnTheScreen();
 });
 
@@ -71,7 +71,7 @@ it('check 3: jumping to a day', async () => {
 it('check 4: anniversary', async () => {
   await launchApp({ people: [sam], moments: [buildMoment({ startAt: '2025-12-09T19:00:00Z', personIds: ['sam'] })] });
 
-  await openSamProfile();
+  await navigateToSamProfile();
 
   expect(screen.getByText('1-year anniversary')).toBeOnTheScreen();
   expect(screen.getByText('Next on Dec 9, 2027 · in 334 days')).toBeOnTheScreen();
@@ -85,7 +85,7 @@ it('check 12: deleting a person', async () => {
       buildMoment({ type: 'dinner', startAt: '2027-01-08T19:00:00Z', personIds: ['sam', 'mia'] }),
     ],
   });
-  await openSamProfile();
+  await navigateToSamProfile();
   await pressButton('Edit');
 
   await pressButton('Delete person');
@@ -105,7 +105,7 @@ if (Platform.OS === 'android') {
 
     it('closes a pushed screen', async () => {
       await launchApp({ people: [sam] });
-      await openSamProfile();
+      await navigateToSamProfile();
 
       await pressHardwareBack();
 

@@ -3,14 +3,16 @@ import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 
 import { listMoments } from '../../src/domain/moment/momentQueries';
+import { waitForAlertSync } from '../support/alerts';
 import { createDependenciesWithFiles, FULL_JOURNAL, readDeviceContent, selectDocument } from '../support/backup';
+import { blockStorageWrites } from '../support/blockedStorage';
 import { buildMoment } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { createDevice, readStoredJournal } from '../support/device';
 import { advanceTime, changeAppState, launchAppOn, pressButton, pressControl, relaunchApp } from '../support/renderApp';
 
 /** Holds 2 moments. Only its person `sam` has alerts. */
 const ARCHIVE = readFileSync(join(__dirname, '../fixtures/v1/backup.zip'));
-const ALERT_SYNC_DELAY_MS = 500;
 
 async function openProfile(content = FULL_JOURNAL) {
   const device = await createDependenciesWithFiles(content);
@@ -33,10 +35,9 @@ async function chooseArchive(device) {
 /** Blocks the opening of every file for writing. Returns the function that unblocks it. */
 function blockFileWriters({ files }) {
   const { openWriter } = files;
-  let unblock;
-  const unblocked = new Promise((resolve) => (unblock = resolve));
-  files.openWriter = (path) => unblocked.then(() => openWriter(path));
-  return unblock;
+  const openDelay = createDeferred<void>();
+  files.openWriter = (path) => openDelay.promise.then(() => openWriter(path));
+  return openDelay.resolve;
 }
 
 async function countStoredMoments(device) {
@@ -44,12 +45,12 @@ async function countStoredMoments(device) {
 }
 
 async function listAlertTargetIds(device) {
-  await advanceTime(ALERT_SYNC_DELAY_MS);
+  await waitForAlertSync();
   return [...new Set((await device.notifications.listPendingAlerts()).map((alert) => alert.target.id))];
 }
 
 describe('export', () => {
-  it('shares a dated archive, then asks whether it was saved before recording the date', async () => {
+  it('shares a dated archive', async () => {
     const device = await openProfile();
 
     await startExport();
@@ -57,6 +58,13 @@ describe('export', () => {
     expect(device.sharing.sharedFiles).toEqual([
       { path: 'temp/export/Fondly-backup-2027-01-09.zip', mimeType: 'application/zip' },
     ]);
+  });
+
+  it('asks whether the archive was saved before recording the date', async () => {
+    const device = await openProfile();
+
+    await startExport();
+
     expect(screen.getByText('Did you save the file?')).toBeOnTheScreen();
     expect((await readStoredJournal(device)).settings.lastBackupAt).toBeUndefined();
   });
@@ -81,13 +89,21 @@ describe('export', () => {
     expect(screen.getByText('1 file is missing')).toBeOnTheScreen();
   });
 
-  it('shows progress and keeps the screen awake while it runs', async () => {
+  it('shows progress while it runs', async () => {
     const device = await openProfile();
     blockFileWriters(device);
 
     await startExport();
 
     expect(screen.getByRole('progressbar', { name: 'Exporting' })).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake while it runs', async () => {
+    const device = await openProfile();
+    blockFileWriters(device);
+
+    await startExport();
+
     expect(device.system.isKeepAwakeEnabled).toBe(true);
   });
 
@@ -116,13 +132,32 @@ describe('export', () => {
     expect(device.dialogs.requests).toMatchObject([{ title: 'Stop exporting?' }]);
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
+
+  it('closes no other screen when the date is stored after the user went back', async () => {
+    const device = await openProfile();
+    await pressButton('Privacy');
+    await startExport();
+    const unblock = blockStorageWrites(device);
+    await pressButton('Yes, it’s saved');
+    await pressButton('Back');
+
+    unblock();
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+  });
 });
 
 describe('import', () => {
-  it('shows the backup’s date, and its counts beside the current ones', async () => {
+  it('shows the backup’s date', async () => {
     await chooseArchive(await openProfile());
 
     expect(screen.getByText('Backup from Jan 9, 2027')).toBeOnTheScreen();
+  });
+
+  it('shows the backup’s counts beside the current ones', async () => {
+    await chooseArchive(await openProfile());
+
     expect(screen.getByLabelText('Moments: 2 in the backup, 3 on this phone')).toBeOnTheScreen();
   });
 
@@ -197,14 +232,23 @@ describe('storage', () => {
 
     expect(await device.files.listFiles('temp')).toEqual([]);
   });
+});
 
-  it('erases the journal and its pending alerts', async () => {
+describe('Erase everything', () => {
+  it('leads to the empty Timeline', async () => {
+    await openProfile();
+
+    await pressButton('Erase everything');
+
+    expect(screen.getByText('No moments yet')).toBeOnTheScreen();
+  });
+
+  it('cancels the pending alerts', async () => {
     const device = await openProfile();
     expect(await listAlertTargetIds(device)).toContain('ramen');
 
     await pressButton('Erase everything');
 
-    expect(screen.getByText('No moments yet')).toBeOnTheScreen();
     expect(await listAlertTargetIds(device)).toEqual([]);
   });
 

@@ -48,7 +48,7 @@ describe('Film Search', () => {
     expect(searchSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('shows that it is searching until the answer arrives', async () => {
+  it('shows that it is searching until the response arrives', async () => {
     device.filmSource.mode = 'timeout';
 
     await searchForFilm('Jaws');
@@ -65,13 +65,13 @@ describe('Film Search', () => {
     expect(searchSpy.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true, false]);
   });
 
-  it('ignores a late answer to an earlier query', async () => {
-    const lateAnswer = createDeferred<FilmSearchResult[]>();
-    searchSpy.mockReturnValueOnce(lateAnswer.promise);
+  it('ignores a stale response to an earlier query', async () => {
+    const staleResponse = createDeferred<FilmSearchResult[]>();
+    searchSpy.mockReturnValueOnce(staleResponse.promise);
     await searchForFilm('Dune');
     await searchForFilm('Jaws');
 
-    lateAnswer.resolve([{ id: '841', title: 'Dune' }]);
+    staleResponse.resolve([{ id: '841', title: 'Dune' }]);
     await advanceTime();
 
     expect(screen.getByRole('button', { name: 'Jaws, 1975' })).toBeOnTheScreen();

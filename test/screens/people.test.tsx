@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addCalendarDays } from '../../src/domain/time/calendar';
+import { blockStorageWrites } from '../support/blockedStorage';
 import { buildMoment, buildPerson } from '../support/builders';
-import { createDeferred } from '../support/deferred';
 import { openPeople, openSamProfile, readStoredPeople } from '../support/people';
 import { advanceTime, changeAppState, enterText, pressButton, pressControl, relaunchApp } from '../support/renderApp';
 
@@ -279,15 +279,13 @@ describe('private notes', () => {
 });
 
 it('stays on the profile when a slow save finishes after its form was closed', async () => {
-  const { storage } = await openSamProfile();
+  const device = await openSamProfile();
   await pressButton('Edit');
-  const { multiSet } = storage;
-  const writeDelay = createDeferred<void>();
-  storage.multiSet = (entries) => writeDelay.promise.then(() => multiSet(entries));
+  const unblock = blockStorageWrites(device);
   await pressButton('Save');
   await pressButton('Cancel');
 
-  writeDelay.resolve();
+  unblock();
   await advanceTime();
 
   expect(screen.getByLabelText('Private notes')).toBeOnTheScreen();

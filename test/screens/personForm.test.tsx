@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { listPendingTitles, waitForAlertSync } from '../support/alerts';
 import { buildMoment, buildPerson } from '../support/builders';
 import { openPeople, openSamProfile, readStoredPeople } from '../support/people';
-import { advanceTime, enterText, pressButton, pressControl, setSwitch } from '../support/renderApp';
+import { enterText, pressButton, pressControl, setSwitch } from '../support/renderApp';
 
 const listAvatarPaths = (device) => [...device.files.entries.keys()].filter((path) => path.includes('avatars/'));
 
@@ -69,7 +70,7 @@ describe('alerts', () => {
     await pressControl('radio', '2 weeks');
 
     await pressButton('Save');
-    await advanceTime(2000);
+    await waitForAlertSync();
 
     expect([...device.notifications.pendingAlerts.values()]).toMatchObject([
       { title: 'Time to see Sam?', fireAtMs: Date.parse('2027-01-15T09:00:00Z') },
@@ -82,14 +83,14 @@ describe('alerts', () => {
     ['Archive', true],
   ])('cancels the birthday alert when "%s" becomes %s', async (switchName, value) => {
     const device = await openSamForm({ birthday: '--01-15' });
-    await advanceTime(2000);
-    expect([...device.notifications.pendingAlerts.values()]).toHaveLength(1);
+    await waitForAlertSync();
+    expect(listPendingTitles(device)).toHaveLength(1);
     await setSwitch(switchName, value);
 
     await pressButton('Save');
-    await advanceTime(500);
+    await waitForAlertSync();
 
-    expect([...device.notifications.pendingAlerts.values()]).toEqual([]);
+    expect(listPendingTitles(device)).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMoment, buildPerson, buildPlan, buildReminder } from '../support/builders';
 import { readStoredJournal } from '../support/device';
+import { openSamProfile } from '../support/people';
 import { changeAppState, enterText, launchApp, pickDateOrTime, pressButton, pressControl } from '../support/renderApp';
 
 const people = [buildPerson({ id: 'sam' }), buildPerson({ id: 'mia', name: 'Mia' })];
@@ -129,9 +130,7 @@ describe('reminder form', () => {
   });
 
   it('shows a yearly reminder on the profile that opened it', async () => {
-    await launchApp({ people });
-    await pressControl('tab', 'People');
-    await pressButton(/^Sam/);
+    await openSamProfile();
     await pressButton('Add date reminder');
 
     await enterText('Title', 'Wedding day');

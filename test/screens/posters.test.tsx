@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Moment } from '../../src/types/entities';
+import { blockStorageWrites } from '../support/blockedStorage';
 import { buildMoment, buildPerson } from '../support/builders';
-import { launchApp, pressButton, pressControl, relaunchApp, setSwitch } from '../support/renderApp';
+import { openSamProfile } from '../support/people';
+import { advanceTime, launchApp, pressButton, pressControl, relaunchApp, setSwitch } from '../support/renderApp';
 
 const sam = buildPerson({ id: 'sam', name: 'Sam' });
 
@@ -90,12 +92,8 @@ describe('a moment’s poster', () => {
 describe('a person’s year', () => {
   async function openYearPoster() {
     const startTimes = ['2025-06-01T10:00:00Z', '2026-03-01T10:00:00Z', '2026-04-01T10:00:00Z'];
-    await launchApp({
-      people: [sam],
-      moments: startTimes.map((startAt) => buildMoment({ startAt, personIds: ['sam'] })),
-    });
-    await pressControl('tab', 'People');
-    await pressButton(/^Sam/);
+    const moments = startTimes.map((startAt) => buildMoment({ startAt, personIds: ['sam'] }));
+    await openSamProfile({}, { moments });
     await pressButton('Make a poster of your year');
   }
 
@@ -171,6 +169,18 @@ describe('a saved poster', () => {
     await pressButton('Delete poster');
 
     expect(screen.getByText('No reels yet')).toBeOnTheScreen();
+  });
+
+  it('closes no other screen when its deletion finishes after the user went back', async () => {
+    const unblock = blockStorageWrites(await openSavedPoster());
+    await pressButton('Delete poster');
+    await pressButton('Back');
+    await pressButton('New reel');
+
+    unblock();
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'New reel' })).toBeOnTheScreen();
   });
 
   it('explains a missing file', async () => {

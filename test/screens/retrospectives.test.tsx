@@ -73,7 +73,7 @@ describe('Year in review', () => {
     expect(screen.getByRole('radio', { name: '2026' })).toBeChecked();
   });
 
-  it('speaks the figures of its charts', async () => {
+  it('labels each chart with its figures', async () => {
     await openReview();
 
     expect(

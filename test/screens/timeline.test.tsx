@@ -47,7 +47,7 @@ describe('Timeline', () => {
     expect(screen.getByText('3 quiet weeks')).toBeOnTheScreen();
   });
 
-  it('speaks the place of a day after its label', async () => {
+  it('uses the place of a day as its accessibility hint', async () => {
     await launchApp(content);
 
     expect(screen.getByHintText('Osteria Verde')).toHaveAccessibleName('Friday, January 8, Dinner with Sam');

@@ -23,7 +23,7 @@ export function BackupProgress({ title, label, progress, onCancel }: BackupProgr
         message="Keep Fondly open. Lots of photos can take a few minutes."
       >
         <View style={styles.progress}>
-          <ProgressPanel label={label} fraction={progress} />
+          <ProgressPanel label={label} progress={progress} />
         </View>
         <Button label="Cancel" variant="text" isDisabled={progress === 1} onPress={onCancel} />
       </EmptyState>

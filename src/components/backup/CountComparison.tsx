@@ -32,9 +32,9 @@ export function CountComparison({ backupCounts, currentCounts }: CountComparison
       {ROWS.map(({ countName, label }) => {
         const backupText = backupCounts[countName].toLocaleString(languageTag);
         const currentText = currentCounts?.[countName].toLocaleString(languageTag);
-        const spokenLabel = `${label}: ${backupText} in the backup${currentText ? `, ${currentText} on this phone` : ''}`;
+        const accessibilityLabel = `${label}: ${backupText} in the backup${currentText ? `, ${currentText} on this phone` : ''}`;
         return (
-          <View key={countName} accessible role="group" aria-label={spokenLabel} style={styles.row}>
+          <View key={countName} accessible role="group" aria-label={accessibilityLabel} style={styles.row}>
             <Cells label={label} currentText={currentText} backupText={backupText} />
           </View>
         );

@@ -6,8 +6,8 @@ import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { ScrollContent } from '../common/ScrollContent';
-import { StatisticsCard } from '../common/StatisticsCard';
 import { BackupIntroduction } from './BackupIntroduction';
+import { JournalCountsCard } from './JournalCountsCard';
 
 interface ExportOverviewProps {
   counts: JournalCounts;
@@ -15,11 +15,6 @@ interface ExportOverviewProps {
 }
 
 export function ExportOverview({ counts, onExport }: ExportOverviewProps): ReactNode {
-  const statistics = [
-    { label: 'Moments', count: counts.moments },
-    { label: 'People', count: counts.people },
-    { label: 'Photos', count: counts.photos },
-  ];
   return (
     <>
       <ScrollContent>
@@ -28,7 +23,7 @@ export function ExportOverview({ counts, onExport }: ExportOverviewProps): React
           title="Your whole journal in one file"
           message="Keep it somewhere other than this phone, and your memories will outlast it."
         />
-        <StatisticsCard statistics={statistics} />
+        <JournalCountsCard counts={counts} />
         <RowGroup>
           <ListRow
             icon="book-outline"

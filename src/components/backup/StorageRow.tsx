@@ -7,6 +7,7 @@ import { SPACING } from '../../theme/layout';
 import { useIsLargeText } from '../../theme/textSize';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
+import { LIST_ROW_STYLE } from '../common/ListRow';
 
 interface StorageRowProps {
   icon: IconName;
@@ -37,7 +38,7 @@ export function StorageRow({ icon, colorPair, title, sizeText, children }: Stora
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  row: LIST_ROW_STYLE,
   content: { flex: 1 },
   heading: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ const MAX_LABEL_FONT_SCALE = 1.6;
 interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers, where `label` alone is ambiguous. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -37,7 +37,7 @@ interface ButtonProps {
 
 export function Button({
   label,
-  spokenLabel,
+  accessibilityLabel,
   onPress,
   variant = 'primary',
   icon,
@@ -51,7 +51,7 @@ export function Button({
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      label={spokenLabel ?? label}
+      label={accessibilityLabel ?? label}
       onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}

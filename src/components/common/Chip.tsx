@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   /** Replaces `label` for screen readers, where `label` alone is ambiguous. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   leading?: ReactNode;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
@@ -22,7 +22,7 @@ interface ChipProps {
 
 export function Chip({
   label,
-  spokenLabel,
+  accessibilityLabel,
   leading,
   role = 'button',
   isSelected = false,
@@ -55,7 +55,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      label={spokenLabel ?? label}
+      label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.touchArea}

@@ -44,7 +44,7 @@ export function DateTimeChip({ mode, label, value, onChange }: DateTimeChipProps
   const valueText = formatValue();
   return (
     <>
-      <Chip label={valueText} spokenLabel={`${label}, ${valueText}`} onPress={openPicker} />
+      <Chip label={valueText} accessibilityLabel={`${label}, ${valueText}`} onPress={openPicker} />
       {isPickerOpen && (
         <DateTimePicker
           mode={mode}

@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 /** Left, centre and right. */
 export type FannedIcons = readonly [IconName, IconName, IconName];
 
-/** The app's illustration: three overlapping cards, each with an icon. Large text needs its space. */
+/** The app's illustration: three overlapping cards, each with an icon. Renders nothing at a large text size. */
 export function FannedCards({ icons: [leftIcon, centerIcon, rightIcon] }: { icons: FannedIcons }): ReactNode {
   const { momentColors } = useTheme();
   const isLargeText = useIsLargeText();

@@ -3,7 +3,7 @@ import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** Distance kept between the caret and the keyboard. It exceeds the height of an `ActionBar`. */
-const CARET_CLEARANCE = 110;
+const CARET_BOTTOM_OFFSET = 110;
 
 interface FormScrollViewProps extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
@@ -14,5 +14,5 @@ interface FormScrollViewProps extends ScrollViewProps {
  * so a list on a screen with an input passes this as `renderScrollComponent`.
  */
 export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={CARET_CLEARANCE} />;
+  return <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={CARET_BOTTOM_OFFSET} />;
 }

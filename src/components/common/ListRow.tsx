@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../theme/icons';
@@ -10,6 +10,15 @@ import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 
+/** Also for rows with their own content, so that they align with a `ListRow`. */
+export const LIST_ROW_STYLE: ViewStyle = {
+  minHeight: 60,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.md,
+  paddingVertical: 10,
+};
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -18,6 +27,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A row with `onPress` defaults to a chevron. It must not hold a control then. */
   trailing?: ReactNode;
+  isChevronHidden?: boolean;
   /** Lets `trailing` move below large text. */
   canTrailingWrap?: boolean;
   onPress?: () => void;
@@ -29,12 +39,14 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isChevronHidden,
   canTrailingWrap,
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const isWrapping = isLargeText && canTrailingWrap;
+  const hasChevron = onPress !== undefined && !isChevronHidden;
   const content = (
     <>
       {!isLargeText && (icon ? <IconBadge icon={icon} /> : leading)}
@@ -46,7 +58,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.textMuted} />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color={colors.textMuted} />)}
     </>
   );
 
@@ -61,7 +73,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  row: LIST_ROW_STYLE,
   texts: { flex: 1 },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
   intrinsicTexts: { flexGrow: 1, maxWidth: '100%' },

@@ -9,12 +9,12 @@ import { AppText } from './AppText';
 interface ProgressPanelProps {
   label: string;
   /** 0 to 1. */
-  fraction: number;
+  progress: number;
 }
 
-export function ProgressPanel({ label, fraction }: ProgressPanelProps): ReactNode {
+export function ProgressPanel({ label, progress }: ProgressPanelProps): ReactNode {
   const { colors } = useTheme();
-  const percent = Math.round(fraction * 100);
+  const percent = Math.round(progress * 100);
   return (
     <View
       accessible
@@ -26,7 +26,7 @@ export function ProgressPanel({ label, fraction }: ProgressPanelProps): ReactNod
       style={styles.panel}
     >
       <Bar
-        progress={fraction}
+        progress={progress}
         animated={false}
         width={null}
         height={8}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, type TextColor } from './AppText';
+import { AppText } from './AppText';
 
 export const HEADER_HEIGHT = 56;
 
@@ -10,14 +10,13 @@ export const HEADER_FONT_SCALE = 1.15;
 
 interface ScreenHeaderProps {
   title?: string;
-  titleColor?: TextColor;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Gives the title the space that is otherwise reserved for "Cancel". */
   hasNarrowSides?: boolean;
 }
 
-export function ScreenHeader({ title, titleColor, leading, trailing, hasNarrowSides }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, leading, trailing, hasNarrowSides }: ScreenHeaderProps): ReactNode {
   const sideStyle = [styles.side, hasNarrowSides && styles.narrowSide];
   return (
     <View style={styles.header}>
@@ -26,7 +25,6 @@ export function ScreenHeader({ title, titleColor, leading, trailing, hasNarrowSi
         <AppText
           role="heading"
           variant="bodyStrong"
-          color={titleColor}
           numberOfLines={1}
           maxFontSizeMultiplier={HEADER_FONT_SCALE}
           style={styles.title}

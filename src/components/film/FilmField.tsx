@@ -32,8 +32,22 @@ export function FilmField({ film, onFind, onRemove }: FilmFieldProps): ReactNode
     <Card style={styles.card}>
       <FilmCard film={film} />
       <View style={styles.actions}>
-        <Button label="Change" spokenLabel="Change film" icon="search" variant="text" isCompact onPress={onFind} />
-        <Button label="Remove" spokenLabel="Remove film" icon="close" variant="text" isCompact onPress={onRemove} />
+        <Button
+          label="Change"
+          accessibilityLabel="Change film"
+          icon="search"
+          variant="text"
+          isCompact
+          onPress={onFind}
+        />
+        <Button
+          label="Remove"
+          accessibilityLabel="Remove film"
+          icon="close"
+          variant="text"
+          isCompact
+          onPress={onRemove}
+        />
       </View>
     </Card>
   );

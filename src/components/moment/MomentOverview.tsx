@@ -54,7 +54,7 @@ export function MomentOverview({ details, onOpenPerson, onOpenPhoto }: MomentOve
           <Chip
             key={person.id}
             label={getDistinctName(person, allPeople)}
-            spokenLabel={formatNameAndNickname(person)}
+            accessibilityLabel={formatNameAndNickname(person)}
             leading={<Avatar person={person} size={24} />}
             onPress={() => onOpenPerson(person.id)}
           />

@@ -13,14 +13,14 @@ const SIDE_PHOTO_COUNT = 2;
 /** The top of a card: one large photo, up to two small ones, and a count of the rest. */
 export function PhotoCollage({ photos }: { photos: readonly Photo[] }): ReactNode {
   const { colors } = useTheme();
-  const [leadPhoto, ...otherPhotos] = photos;
-  if (!leadPhoto) {
+  const [coverPhoto, ...otherPhotos] = photos;
+  if (!coverPhoto) {
     return null;
   }
   const hiddenPhotoCount = otherPhotos.length - SIDE_PHOTO_COUNT;
   return (
     <View style={styles.collage}>
-      <MediaImage hasFade mediaPath={leadPhoto.localUri} style={styles.leadPhoto} />
+      <MediaImage hasFade mediaPath={coverPhoto.localUri} style={styles.coverPhoto} />
       {otherPhotos.length > 0 && (
         <View style={styles.sideColumn}>
           {otherPhotos.slice(0, SIDE_PHOTO_COUNT).map((photo) => (
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card - 1,
     borderTopRightRadius: RADIUS.card - 1,
   },
-  leadPhoto: { flex: 2 },
+  coverPhoto: { flex: 2 },
   sideColumn: { flex: 1, gap: 2 },
   sidePhoto: { flex: 1 },
   count: {

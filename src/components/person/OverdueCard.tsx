@@ -35,11 +35,11 @@ export function OverdueCard({ person, displayName, onOpen, onPlan }: OverdueCard
               <Avatar person={person} size={40} />
             </View>
           }
-          trailing={false}
+          isChevronHidden
           onPress={onOpen}
         />
       </View>
-      <Button label="Plan" spokenLabel={`Plan hangout with ${person.name}`} isCompact onPress={onPlan} />
+      <Button label="Plan" accessibilityLabel={`Plan hangout with ${person.name}`} isCompact onPress={onPlan} />
     </View>
   );
 }

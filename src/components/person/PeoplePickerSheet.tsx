@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
+import { getFieldError } from '../../domain/fieldErrors';
 import { filterPeople, isArchived, listNamesakes, sortPeopleByName } from '../../domain/person/people';
 import { SPACING } from '../../theme/layout';
 import { personSchema, type Person } from '../../types/entities';
@@ -35,7 +36,7 @@ export function PeoplePickerSheet(props: PeoplePickerSheetProps): ReactNode {
   const listedPeople = filterPeople(sortedPeople, typedName).filter(
     (person) => !isArchived(person) || selectedIds.includes(person.id) || namesakes.includes(person),
   );
-  const nameError = personSchema.shape.name.safeParse(typedName).error?.issues[0]?.message;
+  const nameError = getFieldError(personSchema.shape.name, typedName);
 
   function createTypedPerson(): void {
     onCreate?.(typedName);

@@ -71,7 +71,7 @@ export function SharedMomentList(props: SharedMomentListProps): ReactNode {
       onScroll={(event) => reportScroll(event.nativeEvent.contentOffset.y)}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={<View style={styles.addButtonClearance} />}
+      ListFooterComponent={<View style={styles.addButtonSpacer} />}
     />
   );
 }
@@ -94,5 +94,5 @@ function YearHeading({ year, momentCount }: { year: number; momentCount: number 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
   yearHeading: { paddingTop: SPACING.md },
-  addButtonClearance: { height: ADD_BUTTON_SIZE },
+  addButtonSpacer: { height: ADD_BUTTON_SIZE },
 });

@@ -26,8 +26,13 @@ export function YearTogetherCard({ moments, onMakePoster }: YearTogetherCardProp
   const weeks = countWeeklyMeetups(moments, locale.weekStartsOn, useNow());
   const firstColumnWeeks = weeks.filter((_, weekIndex) => weekIndex % COLUMN_COUNT === 0);
   const meetupWeekCount = weeks.filter(({ meetupCount }) => meetupCount > 0).length;
-  const getCellColor = (meetupCount: number): string =>
-    [colors.accentTint, colors.accentSoft][meetupCount] ?? colors.accent;
+
+  function getCellColor(meetupCount: number): string {
+    if (meetupCount === 0) {
+      return colors.accentTint;
+    }
+    return meetupCount === 1 ? colors.accentSoft : colors.accent;
+  }
 
   return (
     <Card style={styles.card}>

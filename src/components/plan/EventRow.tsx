@@ -10,12 +10,12 @@ import { formatEventDate, formatEventDetail, formatEventTitle } from '../../doma
 import { getPlanStatus } from '../../domain/plan/plans';
 import { joinDetails } from '../../domain/wording';
 import type { IconName } from '../../theme/icons';
-import { SPACING } from '../../theme/layout';
 import { useIsLargeText, useScaledWidth } from '../../theme/textSize';
 import type { CalendarEvent } from '../../types/calendarEvent';
 import type { Person } from '../../types/entities';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
+import { LIST_ROW_STYLE } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
 import { AvatarStack } from './AvatarStack';
 
@@ -48,14 +48,14 @@ export function EventRow({ event, allPeople, isDateHidden, onPress }: EventRowPr
   const dateText = isDateHidden ? undefined : formatEventDate(event.date, locale, now);
   const detail = formatEventDetail(event, locale);
   const subtitle = isUnanswered ? joinDetails(dateText ?? detail, 'Did this happen?') : joinDetails(dateText, detail);
-  const spokenPeople = event.kind === 'plan' && people.length > 0 && `with ${formatPeople(people)}`;
+  const peopleLabel = event.kind === 'plan' && people.length > 0 && `with ${formatPeople(people)}`;
   const badge = isUnanswered ? (
     <IconBadge icon="help" colorPair={{ foreground: colors.onAccent, tint: colors.accent }} />
   ) : (
     <IconBadge icon={EVENT_ICONS[event.kind]} />
   );
   return (
-    <Touchable label={[title, subtitle, spokenPeople].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable label={[title, subtitle, peopleLabel].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       {!isLargeText && badge}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -73,6 +73,6 @@ export function EventRow({ event, allPeople, isDateHidden, onPress }: EventRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  row: LIST_ROW_STYLE,
   texts: { flex: 1 },
 });

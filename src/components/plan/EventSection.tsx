@@ -29,7 +29,7 @@ export function EventSection({ title, onPlan, ...listProps }: EventSectionProps)
       isCompact
       icon="add"
       label="Plan"
-      spokenLabel="Plan hangout"
+      accessibilityLabel="Plan hangout"
       onPress={onPlan}
       style={styles.planButton}
     />

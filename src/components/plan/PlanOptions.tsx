@@ -27,11 +27,11 @@ export function PlanOptions({ plan, isUpcoming, alertSummary, onReschedule, onCa
         />
       )}
       {plan.repeatYearly && <ListRow icon="repeat" title="Repeats yearly" />}
-      <ListRow icon="calendar-outline" title="Reschedule" trailing={false} onPress={onReschedule} />
+      <ListRow icon="calendar-outline" title="Reschedule" isChevronHidden onPress={onReschedule} />
       <ListRow
         icon="close-circle-outline"
         title={isUpcoming ? cancelTitle : 'It didn’t happen'}
-        trailing={false}
+        isChevronHidden
         onPress={onCancel}
       />
     </RowGroup>

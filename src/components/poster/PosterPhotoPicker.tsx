@@ -16,7 +16,7 @@ export function PosterPhotoPicker({ selection }: { selection: PhotoSelection }):
         isCompact
         icon="images-outline"
         label="Photos"
-        spokenLabel="Choose photos"
+        accessibilityLabel="Choose photos"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

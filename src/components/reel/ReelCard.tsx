@@ -24,7 +24,7 @@ interface ReelCardProps {
 export function ReelCard({ title, photoCount, coverPhoto, onPress }: ReelCardProps): ReactNode {
   const { colors } = useTheme();
   const lengthText = formatReelLength(photoCount);
-  const plainCover = <LinearGradient colors={POSTER_THEMES[0].gradient} style={StyleSheet.absoluteFill} />;
+  const fallbackCover = <LinearGradient colors={POSTER_THEMES[0].gradient} style={StyleSheet.absoluteFill} />;
   return (
     <Touchable
       label={`${title}, ${lengthText}`}
@@ -32,9 +32,9 @@ export function ReelCard({ title, photoCount, coverPhoto, onPress }: ReelCardPro
       style={[styles.card, { backgroundColor: colors.border }]}
     >
       {coverPhoto ? (
-        <MediaImage hasFade mediaPath={coverPhoto.localUri} fallback={plainCover} style={StyleSheet.absoluteFill} />
+        <MediaImage hasFade mediaPath={coverPhoto.localUri} fallback={fallbackCover} style={StyleSheet.absoluteFill} />
       ) : (
-        plainCover
+        fallbackCover
       )}
       <View style={[styles.playBadge, { backgroundColor: colors.scrim }]}>
         <Icon name="play" size={16} color={colors.onMedia} />

@@ -14,7 +14,7 @@ import { StoryFrame } from '../story/StoryFrame';
 import { ReelOverlayCanvas } from './ReelOverlayCanvas';
 
 interface ReelProgressProps {
-  fraction: number;
+  progress: number;
   coverPhoto: Photo | undefined;
   /** The overlay that is being captured. `overlayRef` receives its view. */
   overlay: ReelOverlay | undefined;
@@ -22,7 +22,7 @@ interface ReelProgressProps {
   onCancel: () => void;
 }
 
-export function ReelProgress({ fraction, coverPhoto, overlay, overlayRef, onCancel }: ReelProgressProps): ReactNode {
+export function ReelProgress({ progress, coverPhoto, overlay, overlayRef, onCancel }: ReelProgressProps): ReactNode {
   const { colors } = useTheme();
 
   // iOS captures only a view that is in the window and not hidden, so the cover conceals the overlay instead.
@@ -41,7 +41,7 @@ export function ReelProgress({ fraction, coverPhoto, overlay, overlayRef, onCanc
     <>
       <ScrollContent>
         <StoryFrame renderContent={renderCover} />
-        <ProgressPanel label="Making your reel" fraction={fraction} />
+        <ProgressPanel label="Making your reel" progress={progress} />
         <AppText variant="caption" color="textMuted" isCentered>
           It’s made right here on your phone, so keep Fondly open.
         </AppText>

@@ -8,8 +8,8 @@ import { ChoiceChips } from '../common/ChoiceChips';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
+import { YearChips } from '../common/YearChips';
 import { PeoplePickerSheet } from '../person/PeoplePickerSheet';
-import { YearChips } from '../story/YearChips';
 
 const FIELD_TITLE = 'Photos from';
 

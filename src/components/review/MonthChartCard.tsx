@@ -18,7 +18,7 @@ export function MonthChartCard({ months }: { months: readonly MoodMonth[] }): Re
   const { colors } = useTheme();
   const locale = useLocale();
   const maxCount = Math.max(1, ...months.map((month) => month.momentCount));
-  const spokenCounts = months
+  const countsLabel = months
     .filter((month) => month.momentCount > 0)
     .map((month) => `${month.momentCount} in ${locale.formatDateWithoutYear(month.firstDate, 'longMonth')}`)
     .join(', ');
@@ -49,7 +49,7 @@ export function MonthChartCard({ months }: { months: readonly MoodMonth[] }): Re
 
   return (
     <ReviewCard title="Month by month" summary={formatMonthSummary(months, locale)}>
-      <View accessible role="img" aria-label={`Moments by month: ${spokenCounts}`}>
+      <View accessible role="img" aria-label={`Moments by month: ${countsLabel}`}>
         <View style={styles.bars}>{months.map(renderColumn)}</View>
         <View style={styles.axis}>
           {months.map(({ firstDate }) => (

@@ -28,10 +28,10 @@ export function TypeChartCard({ types }: { types: readonly TypeCount[] }): React
   }
   const gapLength = types.length > 1 ? SEGMENT_GAP : 0;
   const lengthPerMoment = (CIRCUMFERENCE - gapLength * types.length) / sumCounts(types);
-  const spokenCounts = types.map(({ type, count }) => `${MOMENT_TYPE_LABELS[type]} ${count}`).join(', ');
+  const countsLabel = types.map(({ type, count }) => `${MOMENT_TYPE_LABELS[type]} ${count}`).join(', ');
   return (
     <ReviewCard title="What you did" summary={formatTypeSummary(types)}>
-      <View accessible role="img" aria-label={`Moments by type: ${spokenCounts}`} style={styles.chart}>
+      <View accessible role="img" aria-label={`Moments by type: ${countsLabel}`} style={styles.chart}>
         <View style={styles.donut}>
           <View style={[StyleSheet.absoluteFill, styles.ring]}>
             <Svg width={CHART_SIZE} height={CHART_SIZE}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { toggleValue } from '../../domain/records';
 import { SPACING } from '../../theme/layout';
 import { BottomSheet } from '../common/BottomSheet';
 import { Chip, ChipRow } from '../common/Chip';
@@ -17,11 +18,6 @@ interface FilterSheetProps<Value> {
 export function FilterSheet<Value>(props: FilterSheetProps<Value>): ReactNode {
   const { title, options, selectedValues, onChange, onClose } = props;
 
-  function toggleValue(value: Value): void {
-    const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
-    onChange(selectedValues.includes(value) ? otherValues : [...otherValues, value]);
-  }
-
   return (
     <BottomSheet title={title} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -33,7 +29,7 @@ export function FilterSheet<Value>(props: FilterSheetProps<Value>): ReactNode {
               label={label}
               leading={leading}
               isSelected={selectedValues.includes(value)}
-              onPress={() => toggleValue(value)}
+              onPress={() => onChange(toggleValue(selectedValues, value))}
             />
           ))}
         </ChipRow>

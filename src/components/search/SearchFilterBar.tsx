@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { MOMENT_TYPE_LABELS, MOOD_LABELS } from '../../domain/moment/momentWording';
 import { getShortName } from '../../domain/person/personNames';
-import { findByIds, toggleId } from '../../domain/records';
+import { findByIds, toggleValue } from '../../domain/records';
 import type { SearchFilters } from '../../domain/search/search';
 import { MOMENT_TYPES, MOODS, type Person } from '../../types/entities';
 import { Chip } from '../common/Chip';
@@ -48,7 +48,7 @@ export function SearchFilterBar({ filters, people, years, onChange }: SearchFilt
     return (
       <Chip
         label={otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel}
-        spokenLabel={[`${filterName} filter`, ...selectedLabels].join(', ')}
+        accessibilityLabel={[`${filterName} filter`, ...selectedLabels].join(', ')}
         hasChevron
         isSelected={selectedLabels.length > 0}
         onPress={() => openSheet(filterName)}
@@ -80,7 +80,7 @@ export function SearchFilterBar({ filters, people, years, onChange }: SearchFilt
           title="Who was there?"
           people={people}
           selectedIds={filters.personIds}
-          onToggle={(personId) => onChange({ ...filters, personIds: toggleId(filters.personIds, personId) })}
+          onToggle={(personId) => onChange({ ...filters, personIds: toggleValue(filters.personIds, personId) })}
           onClose={closeSheet}
         />
       )}

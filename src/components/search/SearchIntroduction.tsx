@@ -23,7 +23,7 @@ export function SearchIntroduction({ recentPlaceNames, onSelectPlace }: SearchIn
           <Chip
             key={placeName}
             label={placeName}
-            spokenLabel={`Search for ${placeName}`}
+            accessibilityLabel={`Search for ${placeName}`}
             leading={<Icon name="location-outline" size={18} />}
             onPress={() => onSelectPlace(placeName)}
           />

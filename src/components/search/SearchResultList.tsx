@@ -26,19 +26,19 @@ interface SearchResultListProps {
   people: readonly Person[];
   moments: readonly Moment[];
   /** Whether older moments have yet to be searched. */
-  isIncomplete: boolean;
+  isIndexing: boolean;
   onOpenPerson: (personId: string) => void;
   onOpenMoment: (momentId: string) => void;
 }
 
 export function SearchResultList(props: SearchResultListProps): ReactNode {
-  const { journal, criteria, people, moments, isIncomplete, onOpenPerson, onOpenMoment } = props;
+  const { journal, criteria, people, moments, isIndexing, onOpenPerson, onOpenMoment } = props;
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Moment>>(null);
   const [pagination, setPagination] = useState({ criteria, rowCount: PAGE_SIZE });
   const rowCount = pagination.criteria === criteria ? pagination.rowCount : PAGE_SIZE;
   const terms = parseSearchTerms(criteria.query);
-  const statusText = isIncomplete ? 'Searching…' : formatCount(moments.length, 'moment');
+  const statusText = isIndexing ? 'Searching…' : formatCount(moments.length, 'moment');
   useAnnouncement(statusText);
 
   useEffect(() => {
@@ -64,7 +64,7 @@ export function SearchResultList(props: SearchResultListProps): ReactNode {
         </View>
       }
       ListFooterComponent={
-        isIncomplete ? <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} /> : undefined
+        isIndexing ? <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} /> : undefined
       }
       renderItem={({ item: moment, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === moments.length - 1}>

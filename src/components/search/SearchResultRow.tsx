@@ -22,11 +22,11 @@ export function SearchResultRow({ details, terms, onPress }: SearchResultRowProp
   const date = getCalendarDate(details.moment.startAt);
   const { title, subtitle } = formatSearchResult(details, terms);
   const typeTitle = MOMENT_TYPE_TITLES[details.moment.type];
-  const spokenTitle = title.startsWith(typeTitle) ? title : `${typeTitle} with ${title}`;
-  const spokenParts = [spokenTitle, subtitle, locale.formatDateWithYear(date, 'longMonthDay')];
+  const titleLabel = title.startsWith(typeTitle) ? title : `${typeTitle} with ${title}`;
+  const labelParts = [titleLabel, subtitle, locale.formatDateWithYear(date, 'longMonthDay')];
   return (
     <DatedRow
-      label={spokenParts.filter(Boolean).join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       dateCaption={locale.formatDateWithoutYear(date, 'month')}
       dayOfMonth={getDayOfMonth(date)}
       year={getYear(date)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
-import type { PhotoLibraryExport } from './PhotoLibraryNotice';
+import type { PhotoLibraryExport } from './PhotoLibraryBanner';
 
 interface StoryActionBarProps {
   /** Pass it until the reel or poster is saved. Without it, the bar offers the photo library instead. */

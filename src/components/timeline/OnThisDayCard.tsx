@@ -16,8 +16,8 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { MediaImage } from '../common/MediaImage';
 import { Touchable } from '../common/Touchable';
+import { YearChips } from '../common/YearChips';
 import { MomentTypeBadge } from '../moment/MomentTypeBadge';
-import { YearChips } from '../story/YearChips';
 
 interface OnThisDayCardProps {
   /** At most one for each year, newest first. Without any, nothing is rendered. */

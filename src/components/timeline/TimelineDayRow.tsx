@@ -24,14 +24,14 @@ export function TimelineDayRow({ day: { date, moments }, ongoingMoment, onPress 
   const locale = useLocale();
   const isToday = date === useToday();
   const dateCaption = isToday ? 'Today' : locale.formatDateWithoutYear(date, 'weekday');
-  const spokenDate = isToday ? 'Today' : locale.formatDate(date, 'long');
+  const dateLabel = isToday ? 'Today' : locale.formatDate(date, 'long');
 
   if (moments.length === 0) {
     const ongoingText =
       ongoingMoment && joinDetails(formatMomentTitle(ongoingMoment), formatMomentDayNumber(ongoingMoment.moment, date));
     return (
       <Touchable
-        label={`${spokenDate}, ${ongoingText ?? 'no moments'}`}
+        label={`${dateLabel}, ${ongoingText ?? 'no moments'}`}
         onPress={onPress}
         style={[styles.emptyRow, isToday && styles.today]}
       >
@@ -54,7 +54,7 @@ export function TimelineDayRow({ day: { date, moments }, ongoingMoment, onPress 
   return (
     <DatedRow
       {...formatDaySummary(moments)}
-      label={[spokenDate, ...moments.map(formatMomentTitle)].join(', ')}
+      label={[dateLabel, ...moments.map(formatMomentTitle)].join(', ')}
       dateCaption={dateCaption}
       dayOfMonth={getDayOfMonth(date)}
       isToday={isToday}

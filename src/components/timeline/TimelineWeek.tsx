@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../contexts/ClockContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import type { TimelineDay } from '../../domain/moment/timeline';
-import { addCalendarDays, DAYS_PER_WEEK, getYear } from '../../domain/time/calendar';
+import { getWeekEnd, getYear } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
 import { SPACING } from '../../theme/layout';
 import type { MomentDetails } from '../../types/journal';
@@ -30,7 +30,7 @@ export function TimelineWeek(props: TimelineWeekProps): ReactNode {
   const { weekStart, days, gapText, listOngoingMoments, onOpenDay, children } = props;
   const locale = useLocale();
   const today = useToday();
-  const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+  const weekEnd = getWeekEnd(weekStart);
   const isCurrentWeek = weekStart <= today && today <= weekEnd;
   const yearText = getYear(weekEnd) === getYear(today) ? undefined : String(getYear(weekEnd));
   const momentCount = days.flatMap((day) => day.moments).length;

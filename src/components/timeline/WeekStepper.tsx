@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { addCalendarDays, DAYS_PER_WEEK, getWeekStart } from '../../domain/time/calendar';
+import { addCalendarDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart } from '../../domain/time/calendar';
 import type { IconName } from '../../theme/icons';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -34,7 +34,7 @@ export function WeekStepper({ selectedDate, onSelect }: WeekStepperProps): React
       {renderButton('Previous week', 'chevron-back', -DAYS_PER_WEEK)}
       <View style={styles.range}>
         <AppText variant="labelStrong" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {locale.formatDateRange(weekStart, addCalendarDays(weekStart, DAYS_PER_WEEK - 1))}
+          {locale.formatDateRange(weekStart, getWeekEnd(weekStart))}
         </AppText>
       </View>
       {renderButton('Next week', 'chevron-forward', DAYS_PER_WEEK)}

@@ -20,6 +20,12 @@ export function getPlanStatus(plan: Plan, now: Date): PlanStatus {
   return hasStarted(plan, now) ? 'unanswered' : 'upcoming';
 }
 
+/** A completed yearly plan is upcoming again at once, where a second tap would complete next year's too. */
+export function canCompletePlan(plan: Plan, now: Date): boolean {
+  const status = getPlanStatus(plan, now);
+  return status === 'unanswered' || (status === 'upcoming' && !plan.repeatYearly);
+}
+
 /** Returns the scheduled plans, earliest first, so the unanswered ones precede the upcoming ones. */
 export const listScheduledPlans = memoizeByReference((plans: readonly Plan[]): readonly Plan[] =>
   plans

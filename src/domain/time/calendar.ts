@@ -36,6 +36,10 @@ export function getWeekStart(date: CalendarDate, weekStartsOn: WeekdayIndex): Ca
   return toCalendarDate(startOfWeek(parseCalendarDate(date), { weekStartsOn }));
 }
 
+export function getWeekEnd(weekStart: CalendarDate): CalendarDate {
+  return addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
 export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addCalendarDays(weekStart, dayIndex));
 }

@@ -11,12 +11,12 @@ export interface PhotoLibraryExport {
   addFile: () => void;
 }
 
-interface PhotoLibraryNoticeProps extends Pick<PhotoLibraryExport, 'outcome'> {
+interface PhotoLibraryBannerProps extends Pick<PhotoLibraryExport, 'outcome'> {
   /** Also confirms the save to the Reels tab. */
   isNewlySaved?: boolean;
 }
 
-export function PhotoLibraryNotice({ outcome, isNewlySaved }: PhotoLibraryNoticeProps): ReactNode {
+export function PhotoLibraryBanner({ outcome, isNewlySaved }: PhotoLibraryBannerProps): ReactNode {
   const savedTitle = isNewlySaved ? 'Saved in Reels and Photos' : 'Added to Photos';
   useAnnouncement(outcome === 'saved' ? savedTitle : undefined);
   switch (outcome) {

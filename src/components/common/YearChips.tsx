@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '../../theme/layout';
-import { ChoiceChips } from '../common/ChoiceChips';
+import { ChoiceChips } from './ChoiceChips';
+import { ScrollingRow } from './ScrollingRow';
 
 interface YearChipsProps {
   years: readonly number[];
@@ -16,18 +15,8 @@ export function YearChips({ years, selectedYear, onChange }: YearChipsProps): Re
     .sort((first, second) => second - first)
     .map((year) => ({ value: year, label: String(year) }));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow>
       <ChoiceChips label="Year" options={options} value={selectedYear} onChange={onChange} />
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  content: { paddingHorizontal: SPACING.gutter },
-});

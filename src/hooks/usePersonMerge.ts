@@ -1,32 +1,9 @@
 import { useDependencies } from '../contexts/DependenciesContext';
-import { deletePerson, mergePeople } from '../services/people';
+import { mergePeople } from '../services/people';
 import { playSuccessHaptic } from '../theme/haptics';
 import type { Person } from '../types/entities';
 import { useAsyncAction } from './useAsyncAction';
 import { hasRouteParam, useUpdateStack, type StackRoute } from './useUpdateStack';
-
-/** Returns a function that asks, deletes the person, calls `onDeleted`, and closes each of their screens. */
-export function usePersonDeletion({ id, name }: Pick<Person, 'id' | 'name'>, onDeleted: () => void): () => void {
-  const dependencies = useDependencies();
-  const updateStack = useUpdateStack();
-
-  const [requestDeletion] = useAsyncAction('Couldn’t delete this person', async () => {
-    const isConfirmed = await dependencies.dialogs.requestConfirmation({
-      title: `Delete ${name}?`,
-      message: 'Your moments and plans stay, without them. Your notes and date reminders about them go for good.',
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deletePerson(dependencies, id);
-      onDeleted();
-      updateStack((routes) => routes.filter((route) => !hasRouteParam(route, 'personId', id)));
-    }
-  });
-
-  return requestDeletion;
-}
 
 /**
  * Returns a function that asks, merges `source` into `target`, closes the current screen and points the screens

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../domain/wording';
 import { Banner } from '../common/Banner';
 
-export function SkippedPhotosNotice({ skippedCount }: { skippedCount: number }): ReactNode {
+export function SkippedPhotosBanner({ skippedCount }: { skippedCount: number }): ReactNode {
   if (skippedCount === 0) {
     return null;
   }
