@@ -21,6 +21,11 @@ export function findByIds<Entity extends Identified>(records: readonly Entity[],
   return ids.map((id) => findById(records, id)).filter((record) => record !== undefined);
 }
 
+/** Returns the `ids` that have a record, each once. */
+export function filterKnownIds(records: readonly Identified[], ids: readonly string[]): string[] {
+  return [...new Set(ids)].filter((id) => findById(records, id));
+}
+
 /** Replaces the record that has `record.id`, or appends `record`. */
 export function upsertRecord<Entity extends Identified>(records: readonly Entity[], record: Entity): Entity[] {
   return findById(records, record.id)

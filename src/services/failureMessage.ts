@@ -1,6 +1,7 @@
 import { DisplayableError } from '../types/errors';
 import type { Dependencies } from './dependencies';
 
+export const UNREADABLE_PHOTO_MESSAGE = 'The file may be damaged, or not a photo.';
 const LOW_STORAGE_BYTE_COUNT = 50_000_000;
 
 /** Returns the cause of `error` in the user's words. */

@@ -2,7 +2,7 @@ import { removeUnusedFilms } from '../domain/films';
 import { convertDraftToMoment, isDraftStale } from '../domain/moment/momentDraft';
 import { findMoment, listMomentPhotos } from '../domain/moment/momentQueries';
 import { removeMoment, upsertMoment } from '../domain/moment/momentUpdates';
-import { findById } from '../domain/records';
+import { filterKnownIds, findById } from '../domain/records';
 import type { Photo } from '../types/entities';
 import type { Journal } from '../types/journal';
 import type { MomentDraft } from '../types/momentDraft';
@@ -16,7 +16,7 @@ export async function saveMoment(dependencies: Dependencies, draft: MomentDraft)
   const previousPhotos = listSavedPhotos(dependencies, draft.momentId);
   await commitWithoutUnusedFilms(dependencies, (journal) => {
     // A draft can outlive a person or film that it refers to, when a snapshot is restored.
-    const personIds = draft.personIds.filter((personId) => findById(journal.people, personId));
+    const personIds = filterKnownIds(journal.people, draft.personIds);
     const filmId = findById(journal.films, draft.filmId)?.id;
     const createdAt = findMoment(journal.months, draft.momentId)?.createdAt;
     const moment = convertDraftToMoment({ ...draft, personIds, filmId }, new Date(), createdAt);

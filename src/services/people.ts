@@ -6,7 +6,7 @@ import { findById, upsertRecord } from '../domain/records';
 import { personSchema } from '../types/entities';
 import { DisplayableError } from '../types/errors';
 import type { Dependencies } from './dependencies';
-import { describeFailure } from './failureMessage';
+import { describeFailure, UNREADABLE_PHOTO_MESSAGE } from './failureMessage';
 import { deleteMediaFiles, getMediaFilePath } from './mediaFiles';
 
 const AVATAR_ENCODING = { maxSideLength: 640, quality: 0.82 };
@@ -47,7 +47,7 @@ export async function pickAvatar(dependencies: Dependencies): Promise<string | u
     await imageResizer.resizeToJpeg({ sourcePath: image.path, targetPath, ...AVATAR_ENCODING });
     return photoUri;
   } catch (error) {
-    const message = describeFailure(dependencies, error, 'The file may be damaged, or not a photo.');
+    const message = describeFailure(dependencies, error, UNREADABLE_PHOTO_MESSAGE);
     throw new DisplayableError(message, { cause: error });
   } finally {
     await files.deleteFile(image.path);

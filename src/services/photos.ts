@@ -5,7 +5,7 @@ import type { PickedImage } from '../types/adapters/media';
 import { photoSchema, type Photo } from '../types/entities';
 import { DisplayableError } from '../types/errors';
 import type { Dependencies } from './dependencies';
-import { describeFailure } from './failureMessage';
+import { describeFailure, UNREADABLE_PHOTO_MESSAGE } from './failureMessage';
 import { deleteMediaFiles, getMediaFilePath } from './mediaFiles';
 
 const PHOTO_ENCODING = { maxSideLength: 2048, quality: 0.82 };
@@ -32,7 +32,7 @@ export async function importPhotos(
     }
   }
   if (errors.length > 0) {
-    const reason = describeFailure(dependencies, errors[0], 'The file may be damaged, or not a photo.');
+    const reason = describeFailure(dependencies, errors[0], UNREADABLE_PHOTO_MESSAGE);
     throw new DisplayableError(`${formatCount(errors.length, 'photo')} couldn’t be copied. ${reason}`);
   }
 }

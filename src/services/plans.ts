@@ -1,6 +1,6 @@
 import { convertDraftToPlan, convertDraftToReminder, type PlanDraft, type PlanKind } from '../domain/plan/planDraft';
 import { cancelPlan, completePlan } from '../domain/plan/plans';
-import { findById, removeRecord, upsertRecord } from '../domain/records';
+import { filterKnownIds, findById, removeRecord, upsertRecord } from '../domain/records';
 import { hasStarted } from '../domain/time/timestamps';
 import type { ConfirmationRequest } from '../types/adapters/system';
 import { planSchema, reminderSchema, type Plan } from '../types/entities';
@@ -24,7 +24,7 @@ const SKIP_CONFIRMATION: ConfirmationRequest = {
 /** Saving a cancelled plan schedules it again. */
 export function savePlanDraft({ journalStore }: Dependencies, draft: PlanDraft): Promise<void> {
   return journalStore.commitChanges((journal) => {
-    const personIds = draft.personIds.filter((personId) => findById(journal.people, personId));
+    const personIds = filterKnownIds(journal.people, draft.personIds);
     if (draft.kind === 'reminder') {
       const reminder = reminderSchema.parse(convertDraftToReminder({ ...draft, personIds }));
       return { ...journal, reminders: upsertRecord(journal.reminders, reminder) };

@@ -1,17 +1,17 @@
 import type { Person, Photo } from '../../types/entities';
 import type { Journal, MomentDetails } from '../../types/journal';
-import type { Birthday, MonthKey, Timestamp } from '../../types/time';
+import type { MonthKey, Timestamp } from '../../types/time';
 import type { Checkpoint } from '../batches';
 import { getMomentDetails } from '../moment/momentQueries';
 import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../moment/momentWording';
-import { getDateInYear, getYear } from '../time/calendar';
+import { formatBirthday } from '../person/personWording';
+import { getYear } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate, getClockTime } from '../time/timestamps';
 import { joinDetails } from '../wording';
 import { escapeHtml, renderPage, renderParagraph } from './htmlLayout';
 
 const INDEX_FILE_NAME = 'index.html';
-const LEAP_YEAR = 2000;
 
 interface HtmlPage {
   fileName: string;
@@ -82,10 +82,4 @@ function renderArticle(title: string, partsHtml: readonly string[]): string {
 function formatTimestamp(timestamp: Timestamp, formatter: DateFormatter): string {
   const date = formatter.formatDateWithoutYear(getCalendarDate(timestamp), 'long');
   return `${date}, ${formatter.formatTime(getClockTime(timestamp))}`;
-}
-
-function formatBirthday(birthday: Birthday, formatter: DateFormatter): string {
-  return birthday.startsWith('--')
-    ? formatter.formatDateWithoutYear(getDateInYear(birthday, LEAP_YEAR), 'longMonthDay')
-    : formatter.formatDateWithYear(birthday, 'longMonthDay');
 }

@@ -1,5 +1,5 @@
 import { mapInBatches, type Checkpoint } from '../batches';
-import { findById } from '../records';
+import { filterKnownIds, findById } from '../records';
 import type { BackupDocument, CollectionName } from './backupDocument';
 import { BackupError, describeLocation } from './backupError';
 
@@ -70,10 +70,6 @@ export async function removeDanglingReferences(
     reminders: reminders.map((reminder) => ({ ...reminder, personId: findById(people, reminder.personId)?.id })),
     reels: reels.map((reel) => ({ ...reel, photoIds: filterKnownIds(photos, reel.photoIds) })),
   };
-}
-
-function filterKnownIds(records: Records, ids: readonly string[]): string[] {
-  return [...new Set(ids)].filter((id) => findById(records, id));
 }
 
 /** An `undefined` id is an absent optional reference. */

@@ -1,8 +1,5 @@
-import { monthsInYear } from 'date-fns/constants';
-
 import { MOMENT_TYPES, type Moment, type MomentType } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';
-import type { MonthKey } from '../../types/time';
 import { getYear } from '../time/calendar';
 
 type MomentGroup = [Moment, ...Moment[]];
@@ -17,11 +14,6 @@ export function rankMomentTypes(moments: readonly Moment[]): TypeCount[] {
   return MOMENT_TYPES.map((type) => ({ type, count: moments.filter((moment) => moment.type === type).length }))
     .filter(({ count }) => count > 0)
     .sort((first, second) => second.count - first.count);
-}
-
-/** Returns the months of `year`, January first. */
-export function listMonthKeys(year: number): MonthKey[] {
-  return Array.from({ length: monthsInYear }, (_, monthIndex) => `${year}-${String(monthIndex + 1).padStart(2, '0')}`);
 }
 
 /** Lists each moment under each of its keys. The keys and their moments keep the order of `moments`. */

@@ -7,7 +7,7 @@ import { findById, findByIds } from '../records';
 import { addCalendarDays, getNextYearlyDate, toCalendarDate } from '../time/calendar';
 import { getCalendarDate } from '../time/timestamps';
 import { listPersonEvents } from './personEvents';
-import { hasOnlyArchivedPeople, listScheduledPlans } from './plans';
+import { compareByStartTime, hasOnlyArchivedPeople, listScheduledPlans } from './plans';
 
 /** How far ahead the Timeline lists birthdays and anniversaries. Plans and reminders have no such limit. */
 const PERSON_EVENT_HORIZON_DAYS = 60;
@@ -19,7 +19,7 @@ export function listUpcomingEvents(journal: Journal, now: Date): CalendarEvent[]
   const plans = listScheduledPlans(journal.plans).filter((plan) => !hasOnlyArchivedPeople(journal.people, plan));
   const reminderEvents = listReminderEvents(listUnmutedReminders(journal), today);
   const personEvents = listPersonEvents(journal, today, now).filter(
-    (event) => event.date <= horizonDate && isListed(event, today),
+    (event) => event.date <= horizonDate && isPersonEventListed(event, today),
   );
   return [...plans.map(toPlanEvent), ...[...reminderEvents, ...personEvents].sort(compareByDate)];
 }
@@ -37,11 +37,11 @@ export function listEventsOnDate(journal: Journal, date: CalendarDate, now: Date
   const today = toCalendarDate(now);
   const plans = journal.plans
     .filter((plan) => plan.state !== 'done' && plan.startAt.startsWith(date))
-    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+    .sort(compareByStartTime);
   return [
     ...plans.map(toPlanEvent),
     ...listReminderEvents(listUnmutedReminders(journal), date).filter((event) => event.date === date),
-    ...listPersonEvents(journal, date, now).filter((event) => event.date === date && isListed(event, today)),
+    ...listPersonEvents(journal, date, now).filter((event) => event.date === date && isPersonEventListed(event, today)),
   ];
 }
 
@@ -101,6 +101,6 @@ function listReminderEvents(reminders: readonly Reminder[], fromDate: CalendarDa
 }
 
 /** The first anniversary has an alert in advance, but appears in lists only once the year has passed. */
-function isListed(event: PersonEvent, today: CalendarDate): boolean {
+function isPersonEventListed(event: PersonEvent, today: CalendarDate): boolean {
   return event.kind === 'birthday' || event.years !== 1 || event.date <= today;
 }

@@ -26,11 +26,13 @@ export function canCompletePlan(plan: Plan, now: Date): boolean {
   return status === 'unanswered' || (status === 'upcoming' && !plan.repeatYearly);
 }
 
+export function compareByStartTime(first: Plan, second: Plan): number {
+  return Date.parse(first.startAt) - Date.parse(second.startAt);
+}
+
 /** Returns the scheduled plans, earliest first, so the unanswered ones precede the upcoming ones. */
 export const listScheduledPlans = memoizeByReference((plans: readonly Plan[]): readonly Plan[] =>
-  plans
-    .filter((plan) => plan.state === 'scheduled')
-    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt)),
+  plans.filter((plan) => plan.state === 'scheduled').sort(compareByStartTime),
 );
 
 /** Such a plan has no alert and is left off the Timeline. */

@@ -1,11 +1,11 @@
 import type { Moment, MomentType, Person } from '../../types/entities';
 import type { MomentDetails, MonthShards } from '../../types/journal';
-import { listMonthKeys, rankMomentTypes } from '../moment/momentCounts';
+import { rankMomentTypes } from '../moment/momentCounts';
 import { listMomentsWithPerson } from '../moment/momentQueries';
 import { formatMomentTitle, MOMENT_TYPE_TITLES } from '../moment/momentWording';
 import { filterStartedMoments } from '../moment/startedMoments';
 import { formatPeople, getShortName } from '../person/personNames';
-import { getYear } from '../time/calendar';
+import { getYear, listMonthKeys } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate } from '../time/timestamps';
 import { joinDetails } from '../wording';

@@ -2,9 +2,9 @@ import { getDaysInMonth } from 'date-fns';
 
 import { MOODS, type Moment, type Mood } from '../../types/entities';
 import type { CalendarDate, WeekdayIndex } from '../../types/time';
-import { groupMoments, listMonthKeys } from '../moment/momentCounts';
+import { groupMoments } from '../moment/momentCounts';
 import { MOOD_LABELS } from '../moment/momentWording';
-import { countDaysBetween, getWeekStart, parseCalendarDate } from '../time/calendar';
+import { countDaysBetween, getWeekStart, listMonthKeys, parseCalendarDate } from '../time/calendar';
 import { getCalendarDate } from '../time/timestamps';
 import { formatCount } from '../wording';
 

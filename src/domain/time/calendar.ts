@@ -1,6 +1,7 @@
 import { addDays, differenceInCalendarDays, formatISO, isExists, startOfWeek } from 'date-fns';
+import { monthsInYear } from 'date-fns/constants';
 
-import type { Birthday, CalendarDate, WeekdayIndex } from '../../types/time';
+import type { Birthday, CalendarDate, MonthKey, Timestamp, WeekdayIndex } from '../../types/time';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -14,8 +15,7 @@ export function parseCalendarDate(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
-/** Accepts any string that starts with a `CalendarDate`. */
-export function getYear(date: CalendarDate): number {
+export function getYear(date: CalendarDate | MonthKey | Timestamp): number {
   return Number(date.slice(0, 4));
 }
 
@@ -42,6 +42,11 @@ export function getWeekEnd(weekStart: CalendarDate): CalendarDate {
 
 export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addCalendarDays(weekStart, dayIndex));
+}
+
+/** Returns the months of `year`, January first. */
+export function listMonthKeys(year: number): MonthKey[] {
+  return Array.from({ length: monthsInYear }, (_, monthIndex) => `${year}-${String(monthIndex + 1).padStart(2, '0')}`);
 }
 
 /** Returns the month and day of `date` in `year`. 29 February becomes 28 February in a common year. */

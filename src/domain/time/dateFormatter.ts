@@ -31,7 +31,6 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
-  /** Never includes the year. */
   formatDateWithoutYear(date: CalendarDate, style: DateStyle): string;
   formatDateWithYear(date: CalendarDate, style: DateStyle): string;
   /** Includes the year when it differs from the current one. */

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 
 import { listMediaPaths } from '../../domain/backup/backupDocument';
 import { EMPTY_JOURNAL } from '../../domain/journal';
-import { getThumbnailMediaPath, resolveMediaPath } from '../../domain/mediaPaths';
+import { getMediaDirectory, getThumbnailMediaPath, resolveMediaPath } from '../../domain/mediaPaths';
 import { listPhotos } from '../../domain/moment/momentQueries';
 import { toCalendarDate } from '../../domain/time/calendar';
 import type { DirectoryPath, FileInfo, FilePath, FileStore } from '../../types/adapters/fileStore';
@@ -85,7 +85,7 @@ async function listObsoleteMediaFiles(
     ({ path }) => path.startsWith(`data/${MEDIA_DIRECTORY_PREFIX}`) && !referencedPaths.has(path),
   );
   const retentionThreshold = subDays(launchedAt, UNREFERENCED_MEDIA_RETENTION_DAYS);
-  const currentDirectory = `data/${journal.mediaDirectoryName}/`;
+  const currentDirectory = `${getMediaDirectory(journal)}/`;
   const currentDirectoryFiles = unreferencedFiles.filter(({ path }) => path.startsWith(currentDirectory));
   const otherDirectoryFiles = unreferencedFiles.filter(({ path }) => !path.startsWith(currentDirectory));
   return [

@@ -10,7 +10,7 @@ import { buildHtmlPages } from '../../domain/backup/htmlPages';
 import { removeDanglingReferences } from '../../domain/backup/references';
 import { yieldToEventLoop } from '../../domain/batches';
 import { sumByteCounts } from '../../domain/byteCounts';
-import { resolveMediaPath } from '../../domain/mediaPaths';
+import { getMediaDirectory, resolveMediaPath } from '../../domain/mediaPaths';
 import { getYear } from '../../domain/time/calendar';
 import { createDateFormatter } from '../../domain/time/dateFormatter';
 import { getCalendarDate, toTimestamp } from '../../domain/time/timestamps';
@@ -78,7 +78,7 @@ function buildTextSource(entryName: string, text: string): EntrySource {
 
 /** Omits the media paths whose file is missing. */
 async function listMediaSources(files: FileStore, journal: Journal, backup: BackupDocument): Promise<EntrySource[]> {
-  const storedFiles = await files.listFiles(`data/${journal.mediaDirectoryName}`);
+  const storedFiles = await files.listFiles(getMediaDirectory(journal));
   const filesByPath = new Map(storedFiles.map((file) => [file.path, file]));
   return listMediaPaths(backup).flatMap((mediaPath) => {
     const file = filesByPath.get(resolveMediaPath(journal, mediaPath));

@@ -2,7 +2,7 @@ import { toJournal } from '../../domain/backup/backupDocument';
 import { recordBackup } from '../../domain/backup/backupReminder';
 import { sumByteCounts } from '../../domain/byteCounts';
 import { updateSettings } from '../../domain/journal';
-import { resolveMediaPath } from '../../domain/mediaPaths';
+import { getMediaDirectory, resolveMediaPath } from '../../domain/mediaPaths';
 import type { FileStore } from '../../types/adapters/fileStore';
 import type { Journal } from '../../types/journal';
 import type { TaskOptions } from '../../types/task';
@@ -39,7 +39,7 @@ export async function importBackup(
   try {
     await extractMediaFiles(files, inspectedBackup, journal, options);
   } catch (error) {
-    await files.deleteDirectory(`data/${journal.mediaDirectoryName}`);
+    await files.deleteDirectory(getMediaDirectory(journal));
     await cancelCleanUpRequest(dependencies);
     throw error;
   }
@@ -84,8 +84,8 @@ async function extractMediaFiles(
   });
 }
 
-async function deleteMediaDirectory(dependencies: Dependencies, { mediaDirectoryName }: Journal): Promise<void> {
+async function deleteMediaDirectory(dependencies: Dependencies, journal: Journal): Promise<void> {
   // The snapshot refers to the directory until it is refreshed.
   await refreshSnapshot(dependencies);
-  await dependencies.files.deleteDirectory(`data/${mediaDirectoryName}`);
+  await dependencies.files.deleteDirectory(getMediaDirectory(journal));
 }

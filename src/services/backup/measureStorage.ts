@@ -1,12 +1,12 @@
 import type { StorageKind, StorageUsage } from '../../domain/backup/storageUsage';
-import type { MediaKind } from '../../domain/mediaPaths';
+import { THUMBNAIL_DIRECTORY_NAME, type MediaKind } from '../../domain/mediaPaths';
 import type { DirectoryPath } from '../../types/adapters/fileStore';
 import type { Dependencies } from '../dependencies';
 import { getMediaFilePath } from '../mediaFiles';
 import { SNAPSHOT_DIRECTORY } from './snapshot';
 
 export function measureStorage(dependencies: Dependencies): Promise<StorageUsage> {
-  function resolveDirectories(...names: (MediaKind | 'thumbnails')[]): DirectoryPath[] {
+  function resolveDirectories(...names: (MediaKind | typeof THUMBNAIL_DIRECTORY_NAME)[]): DirectoryPath[] {
     return names.map((name) => getMediaFilePath(dependencies, name));
   }
 
@@ -16,7 +16,7 @@ export function measureStorage(dependencies: Dependencies): Promise<StorageUsage
   }
 
   return Promise.all([
-    measureKind('photos', resolveDirectories('photos', 'thumbnails', 'avatars')),
+    measureKind('photos', resolveDirectories('photos', THUMBNAIL_DIRECTORY_NAME, 'avatars')),
     measureKind('reels', resolveDirectories('reels')),
     measureKind('posters', resolveDirectories('story-posters', 'film-posters')),
     measureKind('snapshot', [SNAPSHOT_DIRECTORY]),
