@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listMoments } from '../../src/domain/moment/momentQueries';
-import { listPendingTitles, waitForAlertSync } from '../support/alerts';
+import { waitForAlertSync } from '../support/alerts';
 import { buildMoment, buildPerson, buildPlan } from '../support/builders';
-import { createDevice, readStoredJournal } from '../support/device';
+import { createDevice, listPendingTitles, readStoredJournal } from '../support/device';
 import {
   advanceTime,
   enterText,

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import type { AlertTarget, NotificationPermission } from '../../src/types/adapters/notifications';
-import { listPendingTitles, waitForAlertSync } from '../support/alerts';
+import { waitForAlertSync } from '../support/alerts';
 import { buildMoment, buildPerson, buildPlan, buildReminder } from '../support/builders';
-import { createDevice, readStoredJournal } from '../support/device';
+import { createDevice, listPendingTitles, readStoredJournal } from '../support/device';
 import {
   advanceTime,
   changeAppState,

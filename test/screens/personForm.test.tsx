@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { listPendingTitles, waitForAlertSync } from '../support/alerts';
+import { waitForAlertSync } from '../support/alerts';
 import { buildMoment, buildPerson } from '../support/builders';
+import { listPendingTitles } from '../support/device';
 import { openPeople, openSamProfile, readStoredPeople } from '../support/people';
 import { enterText, pressButton, pressControl, setSwitch } from '../support/renderApp';
 

@@ -3,7 +3,7 @@ import { addCalendarDays } from '../../src/domain/time/calendar';
 import { syncAlerts } from '../../src/services/syncAlerts';
 import type { Journal } from '../../src/types/journal';
 import { buildMoment, buildPerson, buildPlan, buildReminder, type JournalContent } from '../support/builders';
-import { createTestDependencies, loadDependencies, type TestDependencies } from '../support/device';
+import { createTestDependencies, listPendingTitles, loadDependencies, type TestDependencies } from '../support/device';
 import { setTimeZone } from '../support/timeZone';
 
 const sam = buildPerson({ id: 'sam', birthday: '--02-01' });
@@ -22,10 +22,6 @@ async function createSyncedDependencies(content: JournalContent = CONTENT) {
 async function commitAndSync(dependencies: TestDependencies, update: (journal: Journal) => Journal) {
   await dependencies.journalStore.commitChanges(update);
   await syncAlerts(dependencies);
-}
-
-function listPendingTitles({ notifications }: TestDependencies) {
-  return [...notifications.pendingAlerts.values()].map((alert) => alert.title).sort();
 }
 
 beforeEach(() => {

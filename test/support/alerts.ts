@@ -1,4 +1,3 @@
-import type { FakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { advanceTime } from './renderApp';
 
 /** Exceeds the delay in `useAlertSync`. */
@@ -8,8 +7,4 @@ const SYNC_DURATION_MS = 500;
 export async function waitForAlertSync(): Promise<void> {
   await advanceTime(SYNC_DURATION_MS);
   await advanceTime(SYNC_DURATION_MS);
-}
-
-export function listPendingTitles({ notifications }: FakeAdapters): string[] {
-  return [...notifications.pendingAlerts.values()].map((alert) => alert.title).sort();
 }

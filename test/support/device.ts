@@ -63,3 +63,7 @@ export async function readStoredJournal(device: FakeAdapters): Promise<Journal> 
 export function listFilePaths({ files }: FakeAdapters): FilePath[] {
   return [...files.entries.keys()];
 }
+
+export function listPendingTitles({ notifications }: FakeAdapters): string[] {
+  return [...notifications.pendingAlerts.values()].map((alert) => alert.title).sort();
+}
