@@ -30,7 +30,7 @@ interface PlanForm {
   alertSummary: AlertSummary;
   updateDraft: (changes: Partial<PlanDraft>) => void;
   submitDraft: () => void;
-  deleteRecord: () => void;
+  requestDeletion: () => void;
 }
 
 /** The state of the plan and reminder form. It closes the screen after a save or a deletion. */
@@ -67,7 +67,7 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
 
   const [submitDraft, isSaving] = useAsyncAction(`Couldn’t save this ${draft.kind}`, formik.submitForm);
 
-  const [deleteRecord] = useAsyncAction(`Couldn’t delete this ${draft.kind}`, async () => {
+  const [requestDeletion] = useAsyncAction(`Couldn’t delete this ${draft.kind}`, async () => {
     if (await deletePlanAfterConfirmation(dependencies, draft.kind, draft.id)) {
       closeForm();
     }
@@ -85,6 +85,6 @@ export function usePlanForm(params: RouteParams['PlanEdit']): PlanForm {
     // Formik resolves an updater against the values of the latest render, which an async caller may not have.
     updateDraft: (changes) => formik.setValues((values) => ({ ...values, ...changes })),
     submitDraft,
-    deleteRecord,
+    requestDeletion,
   };
 }

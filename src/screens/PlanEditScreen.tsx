@@ -11,7 +11,7 @@ import { PeopleField } from '../components/person/PeopleField';
 import { AlertPermissionBanner } from '../components/plan/AlertPermissionBanner';
 import { ScheduleFields } from '../components/plan/ScheduleFields';
 import { useAlertPermission } from '../contexts/AlertPermissionContext';
-import { validatePlanDraft } from '../domain/plan/planDraft';
+import { limitPersonIds, validatePlanDraft } from '../domain/plan/planDraft';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { usePlanForm } from '../hooks/usePlanForm';
 import type { ScreenProps } from '../types/navigation';
@@ -40,27 +40,22 @@ export function PlanEditScreen({ route }: ScreenProps<'PlanEdit'>): ReactNode {
   const form = usePlanForm(route.params);
   const { draft, isNew, updateDraft } = form;
   const { problem } = useAlertPermission();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const texts = KIND_TEXTS[draft.kind];
-
-  function limitPeople(personIds: string[]): string[] {
-    return draft.kind === 'reminder' ? personIds.slice(-1) : personIds;
-  }
-
-  const peopleSelection = usePeopleSelection(limitPeople(draft.personIds), (personIds) =>
-    updateDraft({ personIds: limitPeople(personIds) }),
+  const peopleSelection = usePeopleSelection(limitPersonIds(draft.kind, draft.personIds), (personIds) =>
+    updateDraft({ personIds: limitPersonIds(draft.kind, personIds) }),
   );
 
   function handleSave(): void {
     if (validatePlanDraft(draft).title) {
-      scrollRef.current?.scrollTo({ y: 0 });
+      scrollViewRef.current?.scrollTo({ y: 0 });
     }
     form.submitDraft();
   }
 
   return (
     <Screen title={isNew ? texts.newTitle : texts.editTitle} exitButton="cancel">
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent ref={scrollViewRef}>
         {isNew && (
           <ChoiceChips
             label="Kind"
@@ -82,7 +77,7 @@ export function PlanEditScreen({ route }: ScreenProps<'PlanEdit'>): ReactNode {
         <ScheduleFields draft={draft} alertSummary={form.alertSummary} onChange={updateDraft} />
         {problem === 'denied' && <AlertPermissionBanner />}
         {!isNew && draft.kind === 'reminder' && (
-          <Button variant="danger" icon="trash-outline" label="Delete reminder" onPress={form.deleteRecord} />
+          <Button variant="danger" icon="trash-outline" label="Delete reminder" onPress={form.requestDeletion} />
         )}
       </ScrollContent>
       <ActionBar>

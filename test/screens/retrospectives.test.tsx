@@ -83,12 +83,14 @@ describe('Year in review', () => {
     expect(screen.getByRole('img', { name: 'Moments by month: 2 in January, 1 in March' })).toBeOnTheScreen();
   });
 
-  it('lists people, films and new friends', async () => {
+  it.each([
+    ['people', 'Sam, 2 moments'],
+    ['films', 'Alien, watched on March 14'],
+    ['new friends', 'Mia, Since March 14'],
+  ])('lists the year’s %s', async (_sectionName, expectedLabel) => {
     await openReview();
 
-    expect(screen.getByRole('button', { name: 'Sam, 2 moments' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Alien, watched on March 14' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Mia, Since March 14' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
   it('leads from a month to one of its days', async () => {

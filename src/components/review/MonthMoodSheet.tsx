@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { MOOD_LABELS } from '../../domain/moment/momentWording';
+import { MOOD_LABELS, NO_MOOD_LABEL } from '../../domain/moment/momentWording';
 import { countLeadingCells, type MoodDay, type MoodMonth } from '../../domain/review/moodCalendar';
 import { getDayOfMonth, getWeekStart, listWeekDates } from '../../domain/time/calendar';
 import { formatCount } from '../../domain/wording';
@@ -48,7 +48,7 @@ export function MonthMoodSheet({ month, onOpenDay, onClose }: MonthMoodSheetProp
         </View>
       );
     }
-    const moodLabel = mood ? MOOD_LABELS[mood] : 'No mood';
+    const moodLabel = mood ? MOOD_LABELS[mood] : NO_MOOD_LABEL;
     const label = `${locale.formatDate(date, 'long')}, ${moodLabel}, ${formatCount(momentCount, 'moment')}`;
     return (
       <Touchable key={date} label={label} onPress={() => onOpenDay(date)} style={[styles.cell, styles.day]}>

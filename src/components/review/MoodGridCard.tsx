@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../contexts/LocaleContext';
-import { MOOD_LABELS } from '../../domain/moment/momentWording';
+import { MOOD_LABELS, NO_MOOD_LABEL } from '../../domain/moment/momentWording';
 import { countDaysByMood, formatMoodCounts, type MoodMonth } from '../../domain/review/moodCalendar';
 import { formatCount } from '../../domain/wording';
 import { getMoodChartColor } from '../../theme/colors';
@@ -61,7 +61,7 @@ export function MoodGridCard({ months, onOpenDay }: MoodGridCardProps): ReactNod
           <View key={mood ?? 'none'} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: getMoodChartColor(mood) }]} />
             <AppText variant="caption" color="textMuted">
-              {mood ? MOOD_LABELS[mood] : 'No mood'}
+              {mood ? MOOD_LABELS[mood] : NO_MOOD_LABEL}
             </AppText>
             <AppText variant="captionStrong">{dayCount}</AppText>
           </View>

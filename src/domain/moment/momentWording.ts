@@ -18,6 +18,7 @@ export const MOMENT_TYPE_LABELS: Record<MomentType, string> = {
 };
 
 export const MOOD_LABELS: Record<Mood, string> = { 1: 'Rough', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' };
+export const NO_MOOD_LABEL = 'No mood';
 
 /** The type as the heading of one moment. */
 export const MOMENT_TYPE_TITLES: Record<MomentType, string> = {

@@ -102,6 +102,11 @@ export function convertDraftToReminder(draft: PlanDraft): Reminder {
   return { id, personId: personIds.at(-1), title, date, time, alertOffsetMin, repeatYearly, enabled };
 }
 
+/** A reminder is about at most one person: the last of `personIds`. */
+export function limitPersonIds(kind: PlanKind, personIds: string[]): string[] {
+  return kind === 'reminder' ? personIds.slice(-1) : personIds;
+}
+
 export function validatePlanDraft(draft: PlanDraft): Record<string, string> {
   return draft.kind === 'plan'
     ? getFieldErrors(planSchema, convertDraftToPlan(draft))
