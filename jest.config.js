@@ -43,7 +43,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{domain,stores,services,network,dev}/**/*.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupAll.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupAll.ts', '<rootDir>/test/support/setupNode.ts'],
       ...buildTransformConfig('ios'),
     },
     buildPlatformProject('ios', ['screens', 'acceptance', 'adapters']),

@@ -72,8 +72,6 @@ describe('the large journal', () => {
   });
 
   test('has its first person in 5,000 moments', () => {
-    const momentCounts = journal.people.map((person) => listMomentsWithPerson(journal.months, person.id).length);
-
-    expect(momentCounts[0]).toBe(5000);
+    expect(listMomentsWithPerson(journal.months, journal.people[0]!.id)).toHaveLength(5000);
   });
 });
