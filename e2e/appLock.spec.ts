@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { listAccessibilityViolations } from './support/accessibility';
+import { openTab, pressButtons } from './support/controls';
 import { test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { answerDialog } from './support/systemUi';
 
 test('the app lock hides the journal after a restart until the user authenticates', async ({ page }) => {
   await openApp(page, { journal: 'empty' });
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('switch', { name: 'App lock' }).click();
   await answerDialog(page, 'Authenticate');
   await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
@@ -19,7 +20,7 @@ test('the app lock hides the journal after a restart until the user authenticate
   await expect(page.getByText('No moments yet')).toHaveCount(0);
   expect(await listAccessibilityViolations(page)).toEqual([]);
 
-  await page.getByRole('button', { name: 'Unlock' }).click();
+  await pressButtons(page, 'Unlock');
   await answerDialog(page, 'Authenticate');
 
   await expect(page.getByText('No moments yet')).toBeVisible();

@@ -1,27 +1,28 @@
 import { expect, type Page } from '@playwright/test';
 
 import { listAccessibilityViolations } from './support/accessibility';
+import { fillField, locateButton, pressButtons, selectRadio } from './support/controls';
 import { test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
 async function openFilmSearch(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Log your first' }).click();
-  await page.getByRole('radio', { name: 'Movie night' }).click();
-  await page.getByRole('button', { name: 'Find film' }).click();
+  await pressButtons(page, 'Log your first');
+  await selectRadio(page, 'Movie night');
+  await pressButtons(page, /^Find film/);
 }
 
 test('a chosen film shows its stored poster after a restart', async ({ page }) => {
   await openApp(page, { journal: 'empty' });
   await openFilmSearch(page);
 
-  await page.getByRole('textbox', { name: 'Film title' }).fill('Alien');
-  await expect(page.getByRole('button', { name: 'Alien, 1979' })).toBeVisible();
+  await fillField(page, 'Film title', 'Alien');
+  await expect(locateButton(page, 'Alien, 1979')).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
-  await page.getByRole('button', { name: 'Alien, 1979' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: /Movie night/ })).toBeVisible();
+  await pressButtons(page, 'Alien, 1979');
+  await pressButtons(page, 'Save');
+  await expect(locateButton(page, /Movie night/)).toBeVisible();
   await page.reload();
-  await page.getByRole('button', { name: /Movie night/ }).click();
+  await pressButtons(page, /Movie night/);
 
   await expect(page.getByRole('img', { name: 'Poster of Alien' })).toHaveJSProperty('naturalWidth', 120);
 });
@@ -32,8 +33,8 @@ test('a title can be typed without a connection', async ({ page }) => {
 
   await expect(page.getByText('Film search needs a connection')).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
-  await page.getByRole('textbox', { name: 'Film title' }).fill('Tampopo');
-  await page.getByRole('button', { name: 'Use title as typed' }).click();
+  await fillField(page, 'Film title', 'Tampopo');
+  await pressButtons(page, 'Use title as typed');
 
-  await expect(page.getByRole('button', { name: 'Change film' })).toBeVisible();
+  await expect(locateButton(page, 'Change film')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { openTab, pressButtons } from './support/controls';
 import { test } from './support/fixtures';
 import { chooseLongTextBackup, LONG_NAME } from './support/longTextBackup';
 import { openApp } from './support/openApp';
@@ -16,8 +17,9 @@ function listMisplacedTexts(page: Page): Promise<string[]> {
 
     return controls.flatMap((control) => {
       const texts = [...control.querySelectorAll('[dir=auto]')];
-      const isOverflowing = (text: Element) => getOverlapArea(text, control) < getOverlapArea(text, text);
-      const isOverlapped = (text: Element) => texts.some((other) => other !== text && getOverlapArea(text, other) > 0);
+      const isOverflowing = (text: Element): boolean => getOverlapArea(text, control) < getOverlapArea(text, text);
+      const isOverlapped = (text: Element): boolean =>
+        texts.some((other) => other !== text && getOverlapArea(text, other) > 0);
       return texts.filter((text) => isOverflowing(text) || isOverlapped(text)).map((text) => text.textContent);
     });
   });
@@ -25,20 +27,15 @@ function listMisplacedTexts(page: Page): Promise<string[]> {
 
 test('every hub opens without overlapping text at 320 pt and 200% text size', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openApp(page, {
-    journal: 'empty',
-    now: '2027-01-09T12:00:00Z',
-    fontScale: 2,
-    notificationPermission: 'granted',
-  });
+  await openApp(page, { journal: 'empty', fontScale: 2 });
   await chooseLongTextBackup(page);
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
-  await page.getByRole('button', { name: 'Open Timeline' }).click();
+  await pressButtons(page, 'Import');
+  await pressButtons(page, 'Open Timeline');
   await expect(page.getByText('6 moments').last()).toHaveCSS('font-size', '28px');
 
   const expectedTextsByTab = { People: LONG_NAME, Reels: 'New reel', Profile: 'Year in review', Timeline: '6 moments' };
   for (const [tabName, expectedText] of Object.entries(expectedTextsByTab)) {
-    await page.getByRole('tab', { name: tabName }).click();
+    await openTab(page, tabName);
     await expect(page.getByText(expectedText).last()).toBeVisible();
     expect(await listMisplacedTexts(page)).toEqual([]);
   }

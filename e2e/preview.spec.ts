@@ -1,25 +1,26 @@
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { listAccessibilityViolations } from './support/accessibility';
+import { locateTab, openTab, pressButtons, selectRadio } from './support/controls';
 import { test } from './support/fixtures';
-import { openApp } from './support/openApp';
+import { locateFramedApp, openApp, openFramedApp } from './support/openApp';
 
 test('a change survives a reload after ?journal= has reset the journal', async ({ page }) => {
   await openApp(page, { journal: 'empty' });
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await openTab(page, 'Profile');
+  await selectRadio(page, 'Dark');
   await page.getByRole('radio', { name: 'Dark', checked: true }).waitFor();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
 
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 test('a system dialog follows the Appearance setting', async ({ page }) => {
   await openApp(page, { journal: 'empty' });
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await openTab(page, 'Profile');
+  await selectRadio(page, 'Dark');
 
   await page.getByRole('switch', { name: 'App lock' }).click();
 
@@ -30,26 +31,22 @@ test('a system dialog follows the Appearance setting', async ({ page }) => {
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 } });
 
-  function locateApp(page: Page): FrameLocator {
-    return page.getByTitle('Fondly').contentFrame();
-  }
-
   test('the dev panel fires a pending alert of the sample journal', async ({ page }) => {
     await page.goto('/');
-    await locateApp(page).getByRole('tab', { name: 'Timeline' }).waitFor();
+    const app = locateFramedApp(page);
+    await locateTab(app, 'Timeline').waitFor();
     await page.getByRole('combobox', { name: 'Notifications' }).selectOption('Allowed');
 
-    await page.getByRole('button', { name: 'Fire now' }).first().click();
+    await pressButtons(page, /^Fire now/);
 
-    await expect(locateApp(page).getByRole('region', { name: 'Notification' })).toBeVisible();
+    await expect(app.getByRole('region', { name: 'Notification' })).toBeVisible();
   });
 
   test('"Damage storage" opens the recovery screen', async ({ page }) => {
-    await page.goto('/');
-    await locateApp(page).getByRole('tab', { name: 'Timeline' }).waitFor();
+    const app = await openFramedApp(page, { journal: 'sample' });
 
-    await page.getByRole('button', { name: 'Damage storage' }).click();
+    await pressButtons(page, 'Damage storage');
 
-    await expect(locateApp(page).getByText('Your journal didn’t open')).toBeVisible();
+    await expect(app.getByText('Your journal didn’t open')).toBeVisible();
   });
 });

@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { listAccessibilityViolations } from './support/accessibility';
+import { openTab, pressButtons } from './support/controls';
 import { test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
 test('search results have no accessibility violations', async ({ page }) => {
-  await openApp(page, { journal: 'sample', now: '2027-01-09T12:00:00Z', notificationPermission: 'granted' });
+  await openApp(page, { journal: 'sample' });
 
-  await page.getByRole('button', { name: 'Search' }).click();
+  await pressButtons(page, 'Search');
   await page.getByRole('textbox', { name: 'Search your journal' }).pressSequentially('ines');
   await page.getByRole('heading', { name: /^\d+ moments$/ }).waitFor();
 
@@ -15,10 +16,10 @@ test('search results have no accessibility violations', async ({ page }) => {
 });
 
 test('the year in review has no accessibility violations', async ({ page }) => {
-  await openApp(page, { journal: 'sample', now: '2027-01-09T12:00:00Z', notificationPermission: 'granted' });
+  await openApp(page, { journal: 'sample' });
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: /^Year in review/ }).click();
+  await openTab(page, 'Profile');
+  await pressButtons(page, /^Year in review/);
   await page.getByRole('heading', { name: 'Who you saw most' }).waitFor();
 
   expect(await listAccessibilityViolations(page)).toEqual([]);

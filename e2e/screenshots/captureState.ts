@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 
 import { listAccessibilityViolations } from '../support/accessibility';
-import { changeDevSettings } from './actions';
+import { changeDevSettings } from './changeDevSettings';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
@@ -32,10 +32,10 @@ const TALL_VARIANTS: Variant[] = [
   { width: 390, height: 2200, colorScheme: 'light', fontScale: 1 },
 ];
 
-async function waitForRender(page: Page): Promise<void> {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
+export async function waitForRender(app: Page | Frame): Promise<void> {
+  await app.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
   // `onLayout` runs on the page's emulated clock, which can lag behind real time.
-  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), RENDER_DELAY_MS);
+  await app.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), RENDER_DELAY_MS);
 }
 
 async function applyVariant(page: Page, { width, height, colorScheme, fontScale }: Variant): Promise<void> {

@@ -1,11 +1,12 @@
+import { fillField, openTab, pressButtons, selectRadio } from '../support/controls';
 import { test } from '../support/fixtures';
 import { chooseLongTextBackup } from '../support/longTextBackup';
+import { openApp } from '../support/openApp';
 import { pickDate } from '../support/systemUi';
-import { fillField, openJournal, openTab, pressButtons, selectRadio } from './actions';
 import { captureScrollingState, captureState } from './captureState';
 
 test('empty journal', async ({ page }) => {
-  await openJournal(page, 'empty');
+  await openApp(page, { journal: 'empty' });
   await captureState(page, 'timeline-empty');
   await pressButtons(page, 'Jump to a day', 'Done');
   await captureState(page, 'day-empty');
@@ -27,7 +28,7 @@ test('empty journal', async ({ page }) => {
 });
 
 test('first person and moment', async ({ page }) => {
-  await openJournal(page, 'empty');
+  await openApp(page, { journal: 'empty' });
   await openTab(page, 'People');
   await pressButtons(page, 'Add a person');
   await fillField(page, 'Name', 'Noor');
@@ -42,7 +43,7 @@ test('first person and moment', async ({ page }) => {
 });
 
 test('long text and missing files', async ({ page }) => {
-  await openJournal(page, 'empty');
+  await openApp(page, { journal: 'empty' });
   await chooseLongTextBackup(page);
   await captureState(page, 'import-missing-files');
   await pressButtons(page, 'Import');

@@ -1,10 +1,12 @@
+import { fillField, locateButton, pressButtons, selectRadio } from '../support/controls';
 import { test } from '../support/fixtures';
+import { openApp } from '../support/openApp';
 import { choosePhotos } from '../support/systemUi';
-import { changeDevSettings, fillField, locateButton, openJournal, pressButtons, selectRadio } from './actions';
 import { captureScrollingState, captureState } from './captureState';
+import { changeDevSettings } from './changeDevSettings';
 
 test('timeline, day and moment', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await captureScrollingState(page, 'timeline');
   await pressButtons(page, 'Jump to a day');
   await captureState(page, 'timeline-date-picker');
@@ -30,7 +32,7 @@ test('timeline, day and moment', async ({ page }) => {
 });
 
 test('moment form', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await pressButtons(page, 'New moment');
   await captureState(page, 'moment-form-new');
   await pressButtons(page, 'Save');
@@ -45,7 +47,7 @@ test('moment form', async ({ page }) => {
 });
 
 test('film search', async ({ page }) => {
-  await openJournal(page, 'empty');
+  await openApp(page, { journal: 'empty' });
   await pressButtons(page, 'Log your first');
   await selectRadio(page, 'Movie night');
   await pressButtons(page, /^Find film/);
@@ -74,7 +76,7 @@ test('film search', async ({ page }) => {
 });
 
 test('search', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await pressButtons(page, 'Search');
   await captureState(page, 'search-empty');
   await fillField(page, 'Search your journal', 'ines');

@@ -1,9 +1,10 @@
+import { fillField, openTab, pressButtons, selectRadio } from '../support/controls';
 import { test } from '../support/fixtures';
-import { fillField, openJournal, openTab, pressButtons, selectRadio } from './actions';
+import { openApp } from '../support/openApp';
 import { captureScrollingState, captureState } from './captureState';
 
 test('people, profile and merge', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await openTab(page, 'People');
   await captureScrollingState(page, 'people');
   await selectRadio(page, /^Due/);
@@ -26,7 +27,7 @@ test('people, profile and merge', async ({ page }) => {
 });
 
 test('person form', async ({ page }) => {
-  await openJournal(page, 'sample', { contactsPermission: 'denied' });
+  await openApp(page, { journal: 'sample', contactsPermission: 'denied' });
   await openTab(page, 'People');
   await pressButtons(page, 'New person');
   await captureState(page, 'person-form-new');
@@ -37,7 +38,7 @@ test('person form', async ({ page }) => {
 });
 
 test('plans and reminders', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await pressButtons(page, /^Dumpling night/);
   await captureScrollingState(page, 'plan');
   await pressButtons(page, 'Back', /^Climbing/);
@@ -50,7 +51,7 @@ test('plans and reminders', async ({ page }) => {
 });
 
 test('notification permission denied', async ({ page }) => {
-  await openJournal(page, 'sample', { notificationPermission: 'denied' });
+  await openApp(page, { journal: 'sample', notificationPermission: 'denied' });
   await pressButtons(page, /^Dumpling night/);
   await captureState(page, 'plan-permission-denied');
   await pressButtons(page, 'Back');

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { chooseBackup } from '../support/chooseBackup';
+import { locateButton, openTab, pressButtons } from '../support/controls';
 import { test } from '../support/fixtures';
+import { openApp, openFramedApp } from '../support/openApp';
 import { answerDialog, chooseFiles, receiveSharedFile } from '../support/systemUi';
-import { locateButton, openJournal, openTab, pressButtons } from './actions';
 import { captureScrollingState, captureState } from './captureState';
 
 /** Leaves every later file read pending, so that a progress screen stays visible. */
@@ -13,7 +15,7 @@ async function suspendFileReads(page: Page): Promise<void> {
 }
 
 test('profile and its pages', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await openTab(page, 'Profile');
   await captureScrollingState(page, 'profile');
   await pressButtons(page, /^Year in review/);
@@ -32,7 +34,7 @@ test('profile and its pages', async ({ page }) => {
 });
 
 test('export and import', async ({ page }) => {
-  await openJournal(page, 'sample');
+  await openApp(page, { journal: 'sample' });
   await openTab(page, 'Profile');
   await pressButtons(page, /^Export backup/);
   await captureState(page, 'export');
@@ -40,8 +42,7 @@ test('export and import', async ({ page }) => {
   await captureState(page, 'export-confirmation');
   await pressButtons(page, 'Yes, it’s saved', /^Import backup/);
   await captureState(page, 'import');
-  const invalidArchive = { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('invalid') };
-  await chooseFiles(locateButton(page, 'Choose backup file'), invalidArchive);
+  await chooseBackup(page, Buffer.from('invalid'));
   await captureState(page, 'import-error');
   await answerDialog(page, 'OK');
   await chooseFiles(locateButton(page, 'Choose backup file'), archivePath);
@@ -53,7 +54,7 @@ test('export and import', async ({ page }) => {
 });
 
 test('app lock', async ({ page }) => {
-  await openJournal(page, 'empty');
+  await openApp(page, { journal: 'empty' });
   await openTab(page, 'Profile');
   await page.getByRole('switch', { name: 'App lock' }).click();
   await answerDialog(page, 'Authenticate');
@@ -66,9 +67,7 @@ test('app lock', async ({ page }) => {
 test('recovery', async ({ page }) => {
   // Only a wide window has the dev panel.
   await page.setViewportSize({ width: 1280, height: 900 });
-  await page.goto('/?journal=sample');
-  const framedApp = page.getByTitle('Fondly').contentFrame();
-  await framedApp.getByRole('tab', { name: 'Timeline' }).waitFor();
+  const framedApp = await openFramedApp(page, { journal: 'sample' });
   await pressButtons(page, 'Damage storage');
   await framedApp.getByText('Your journal didn’t open').waitFor();
   await page.setViewportSize({ width: 390, height: 844 });

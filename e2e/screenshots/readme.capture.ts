@@ -2,11 +2,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { openTab, pressButtons, selectRadio } from '../support/controls';
 import { test } from '../support/fixtures';
-import { openTab, pressButtons, SCREENSHOT_TIME, selectRadio } from './actions';
-import { OUTPUT_DIRECTORY } from './captureState';
-
-const IMAGE_DECODE_DELAY_MS = 1500;
+import { openFramedApp } from '../support/openApp';
+import { OUTPUT_DIRECTORY, waitForRender } from './captureState';
 
 const BACKGROUNDS = {
   light: 'linear-gradient(160deg, #eef1ea, #d3dfd6)',
@@ -16,18 +15,8 @@ const BACKGROUNDS = {
 // A wide window shows the app in a phone frame.
 test.use({ viewport: { width: 1280, height: 920 }, deviceScaleFactor: 1.25 });
 
-async function openFramedApp(page: Page, colorScheme: keyof typeof BACKGROUNDS) {
-  await page.emulateMedia({ colorScheme });
-  await page.clock.setFixedTime(SCREENSHOT_TIME);
-  await page.goto('/?journal=sample');
-  await page.getByRole('combobox', { name: 'Notifications' }).selectOption('Allowed');
-  const app = page.getByTitle('Fondly').contentFrame();
-  await app.getByRole('tab', { name: 'Timeline' }).waitFor();
-  return app;
-}
-
 async function capturePhone(page: Page): Promise<Buffer> {
-  await page.waitForTimeout(IMAGE_DECODE_DELAY_MS);
+  await waitForRender(page.frame({ url: /framed/ })!);
   return page.getByRole('main').screenshot();
 }
 
@@ -45,7 +34,8 @@ async function writeComposite(page: Page, colorScheme: keyof typeof BACKGROUNDS,
 }
 
 test('README image, light', async ({ page }) => {
-  const app = await openFramedApp(page, 'light');
+  await page.emulateMedia({ colorScheme: 'light' });
+  const app = await openFramedApp(page, { journal: 'sample' });
   const timelineImage = await capturePhone(page);
   await pressButtons(app, /^Friday, January 8/);
   const dayImage = await capturePhone(page);
@@ -58,7 +48,8 @@ test('README image, light', async ({ page }) => {
 });
 
 test('README image, dark', async ({ page }) => {
-  const app = await openFramedApp(page, 'dark');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const app = await openFramedApp(page, { journal: 'sample' });
   await pressButtons(app, /^Friday, January 1,/, /^Trip with/);
   const momentImage = await capturePhone(page);
   await pressButtons(app, 'Back', 'Back');

@@ -1,13 +1,14 @@
+import { locateButton, openTab, pressButtons, selectRadio } from '../support/controls';
 import { test } from '../support/fixtures';
+import { openApp } from '../support/openApp';
 import { answerDialog } from '../support/systemUi';
-import { locateButton, openJournal, openTab, pressButtons, selectRadio } from './actions';
 import { captureScrollingState, captureState } from './captureState';
 
 /** The browser draws and encodes in software. */
 const RENDER_TIMEOUT_MS = 240_000;
 
 test('reels and posters', async ({ page }) => {
-  await openJournal(page, 'sample', { photoLibraryPermission: 'denied' });
+  await openApp(page, { journal: 'sample', photoLibraryPermission: 'denied' });
   await pressButtons(page, /^Friday, January 8/, /^Dinner with/, 'Share poster');
   await captureState(page, 'poster-moment');
   await pressButtons(page, 'Save');

@@ -1,7 +1,18 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-/** Fails a test on an uncaught error, a console warning or error, or a request to another origin. */
-export const test = baseTest.extend<{ pageGuard: void }>({
+/** A Saturday. */
+const TEST_START_TIME = '2027-01-09T12:00:00Z';
+
+export const test = baseTest.extend<{ fakeClock: void; pageGuard: void }>({
+  /** Runs the page's clock from `TEST_START_TIME`, because the sample journal and most labels depend on the date. */
+  fakeClock: [
+    async ({ context }, runTest) => {
+      await context.clock.install({ time: TEST_START_TIME });
+      await runTest();
+    },
+    { auto: true },
+  ],
+  /** Fails a test on an uncaught error, a console warning or error, or a request to another origin. */
   pageGuard: [
     async ({ context, baseURL }, runTest) => {
       const violations: string[] = [];

@@ -4,7 +4,8 @@ import JSZip from 'jszip';
 import { DOCUMENT_FILE_NAME, toBackupDocument } from '../../src/domain/backup/backupDocument';
 import type { Journal } from '../../src/types/journal';
 import { buildFilm, buildJournal, buildMoment, buildPerson, buildPlan, buildReel } from '../../test/support/builders';
-import { chooseFiles } from './systemUi';
+import { chooseBackup } from './chooseBackup';
+import { pressButtons } from './controls';
 
 /** 60 characters, the maximum. */
 export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de Albuquerque-Cardosos';
@@ -46,10 +47,6 @@ function buildLongTextJournal(): Journal {
 export async function chooseLongTextBackup(page: Page): Promise<void> {
   const backup = toBackupDocument(buildLongTextJournal(), '2027-01-09T11:00:00Z');
   const archive = new JSZip().file(DOCUMENT_FILE_NAME, JSON.stringify(backup));
-  await page.getByRole('button', { name: 'Import backup' }).click();
-  await chooseFiles(page.getByRole('button', { name: 'Choose backup file' }), {
-    name: 'backup.zip',
-    mimeType: 'application/zip',
-    buffer: await archive.generateAsync({ type: 'nodebuffer' }),
-  });
+  await pressButtons(page, 'Import backup');
+  await chooseBackup(page, await archive.generateAsync({ type: 'nodebuffer' }));
 }
