@@ -1,15 +1,15 @@
 // Exports the production bundles for both phone platforms, and checks their contents and size.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand } from './runCommand';
+import { runInTempDirectory } from './tempDirectory';
+
 const PLATFORMS = ['ios', 'android'] as const;
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const MAX_BUNDLE_BYTE_COUNT = 6_000_000;
 const ENTRY_SOURCE = '/index.ts';
-const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test)\/|\/node_modules\/react-native-web\//;
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|scripts)\/|\/node_modules\/react-native-web\//;
 
 type Platform = (typeof PLATFORMS)[number];
 
@@ -23,11 +23,7 @@ function readJson<Content>(filePath: string): Content {
 
 function exportBundles(outputDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  execFileSync('npx', ['expo', 'export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory], {
-    cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-    stdio: 'inherit',
-  });
+  runCommand('expo', ['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory]);
 }
 
 function checkBundle(outputDirectory: string, platform: Platform): void {
@@ -47,10 +43,7 @@ function checkBundle(outputDirectory: string, platform: Platform): void {
   console.log(`${platform}: ${(byteCount / 1_000_000).toFixed(2)} MB from ${sources.length} sources`);
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'fondly-bundles-'));
-try {
+void runInTempDirectory((outputDirectory) => {
   exportBundles(outputDirectory);
   PLATFORMS.forEach((platform) => checkBundle(outputDirectory, platform));
-} finally {
-  rmSync(outputDirectory, { recursive: true, force: true });
-}
+});

@@ -1,18 +1,21 @@
 // Generates the native projects in a temporary directory, and checks every setting that privacy depends on.
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { findExistingFiles, generateNativeProjects, listAndroidLibraryDirectories } from './nativeProject';
+import { listAndroidLibraryDirectories } from './autolinking';
+import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { runInTempDirectory } from './tempDirectory';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 type Attributes = Record<string, string | undefined>;
 
 const { Manifest } = AndroidConfig;
+
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'modules', 'plugins'];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
@@ -46,6 +49,21 @@ const EXPECTED_USAGE_DESCRIPTIONS = {
   NSPhotoLibraryAddUsageDescription: 'Fondly adds a reel or poster to your photos when you choose to save it.',
   NSPhotoLibraryUsageDescription: 'Fondly uses only the photos you choose, and keeps its copies on this phone.',
 };
+
+/** Writes `ios` and `android` into the empty `outputDirectory`, leaving the working tree unchanged. */
+function generateNativeProjects(outputDirectory: string): void {
+  for (const input of PREBUILD_INPUTS) {
+    cpSync(path.join(PROJECT_DIRECTORY, input), path.join(outputDirectory, input), { recursive: true });
+  }
+  symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(outputDirectory, 'node_modules'));
+  runCommand('expo', ['prebuild', '--no-install'], outputDirectory);
+}
+
+function findExistingFiles(directories: string[], relativePaths: string[]): string[] {
+  return directories
+    .flatMap((directory) => relativePaths.map((relativePath) => path.join(directory, relativePath)))
+    .filter((filePath) => existsSync(filePath));
+}
 
 function checkSetting(settingName: string, actual: unknown, expected: unknown): void {
   // The wrapper object puts `settingName` into the diff.
@@ -119,20 +137,13 @@ function checkIosTarget(targetDirectory: string): void {
   checkSetting('UIFileSharingEnabled', infoPlist.UIFileSharingEnabled, undefined);
 }
 
-async function checkNativeConfig(): Promise<void> {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'fondly-prebuild-'));
-  try {
-    generateNativeProjects(outputDirectory);
-    const manifestPath = path.join(outputDirectory, 'android/app/src/main/AndroidManifest.xml');
-    const appManifest = await Manifest.readAndroidManifestAsync(manifestPath);
+void runInTempDirectory(async (outputDirectory) => {
+  generateNativeProjects(outputDirectory);
+  const manifestPath = path.join(outputDirectory, 'android/app/src/main/AndroidManifest.xml');
+  const appManifest = await Manifest.readAndroidManifestAsync(manifestPath);
 
-    await checkAndroidLibraries(appManifest);
-    checkAndroidManifest(appManifest);
-    checkGradleProperties(path.join(outputDirectory, 'android/gradle.properties'));
-    checkIosTarget(path.join(outputDirectory, 'ios/Fondly'));
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
-}
-
-void checkNativeConfig();
+  await checkAndroidLibraries(appManifest);
+  checkAndroidManifest(appManifest);
+  checkGradleProperties(path.join(outputDirectory, 'android/gradle.properties'));
+  checkIosTarget(path.join(outputDirectory, 'ios/Fondly'));
+});

@@ -1,7 +1,9 @@
 // Checks the local Expo modules as far as is possible without a mobile SDK. It parses them and does not compile them.
-import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { listLinkedClassNames } from './autolinking';
+import { runCommand } from './runCommand';
 
 const MODULES_DIRECTORY = 'modules';
 
@@ -14,14 +16,6 @@ type Platform = (typeof PLATFORMS)[number];
 
 interface SyntaxMatch {
   metaVariables: { single: { NODE: { range: { start: { line: number } } } } };
-}
-
-interface LinkedModule {
-  packageName: string;
-  /** Apple only. */
-  modules?: { class: string }[];
-  /** Android only. */
-  projects?: { modules: { classifier: string }[] }[];
 }
 
 function listSourcePaths(directory: string, platform: Platform): string[] {
@@ -40,24 +34,10 @@ function findSyntaxErrors(sourcePath: string, { language }: Platform): string[] 
     ],
   };
   const inlineRules = JSON.stringify({ id: 'syntax-error', language, rule });
-  const output = execFileSync('ast-grep', ['scan', '--json', '--inline-rules', inlineRules, sourcePath], {
-    encoding: 'utf8',
-  });
+  const output = runCommand('ast-grep', ['scan', '--json', '--inline-rules', inlineRules, sourcePath]);
   const matches: SyntaxMatch[] = JSON.parse(output);
   const lineNumbers = new Set(matches.map((match) => match.metaVariables.single.NODE.range.start.line + 1));
   return [...lineNumbers].map((lineNumber) => `${sourcePath}:${lineNumber}: ${language} syntax error`);
-}
-
-function listLinkedClassNames(moduleName: string, platform: Platform): string[] {
-  const output = execFileSync('expo-modules-autolinking', ['resolve', '--platform', platform.name, '--json'], {
-    encoding: 'utf8',
-  });
-  const linkedModules: LinkedModule[] = JSON.parse(output).modules;
-  const { modules = [], projects = [] } = linkedModules.find(({ packageName }) => packageName === moduleName) ?? {};
-  return [
-    ...modules.map((entry) => entry.class),
-    ...projects.flatMap((project) => project.modules.map((entry) => entry.classifier)),
-  ];
 }
 
 function findLinkingErrors(moduleName: string, platform: Platform): string[] {
@@ -65,7 +45,7 @@ function findLinkingErrors(moduleName: string, platform: Platform): string[] {
   if (!existsSync(sourceDirectory)) {
     return [];
   }
-  const classNames = listLinkedClassNames(moduleName, platform);
+  const classNames = listLinkedClassNames(moduleName, platform.name);
   if (classNames.length === 0) {
     return [`${moduleName}: autolinking finds no module class for platform ${platform.name}`];
   }

@@ -13,7 +13,10 @@ interface Fiber {
   return: Fiber | null;
 }
 
-/** react-native-web drops the scaling props before the DOM, so they are read from the components above `element`. */
+/**
+ * react-native-web drops the scaling props before the DOM, so they are read from React's private fiber tree.
+ * This file can go once react-native-web implements `allowFontScaling` and `maxFontSizeMultiplier`.
+ */
 function getMaxFontScale(element: Element): number {
   const hostFiber: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
   for (let fiber = hostFiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {

@@ -1,5 +1,11 @@
 import type { PixelSize } from '../../src/types/adapters/media';
 
+/** Scales `size` down until neither side exceeds `maxSideLength`. */
+export function limitSize({ width, height }: PixelSize, maxSideLength: number): PixelSize {
+  const scale = Math.min(1, maxSideLength / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
 /** Scales `image` to exactly `size` and encodes it without metadata. */
 export function encodeImage(image: CanvasImageSource, size: PixelSize, options: ImageEncodeOptions): Promise<Blob> {
   const canvas = new OffscreenCanvas(size.width, size.height);

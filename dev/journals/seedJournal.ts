@@ -13,8 +13,8 @@ import { getIllustrationPath } from './scenes';
 export type JournalName = 'empty' | 'sample' | 'large';
 
 const LARGE_MOMENT_COUNT = 20_000;
-const IMAGE_MAX_SIDE_PX = 2048;
-const THUMBNAIL_MAX_SIDE_PX = 480;
+const IMAGE_MAX_SIDE_LENGTH = 2048;
+const THUMBNAIL_MAX_SIDE_LENGTH = 480;
 
 /** Erases everything that the app has stored, then installs the journal `name`. `empty` leaves a fresh install. */
 export async function seedJournal(adapters: Adapters, name: JournalName): Promise<void> {
@@ -48,9 +48,9 @@ async function writeMediaFiles(files: FileStore, journal: Journal): Promise<void
     const thumbnailPaths = copyPaths
       .filter((mediaPath) => photoPaths.has(mediaPath))
       .map((localUri) => getThumbnailMediaPath({ localUri }));
-    await writeCopies(copyPaths, await rasterizeIllustration(illustrationPath, IMAGE_MAX_SIDE_PX));
+    await writeCopies(copyPaths, await rasterizeIllustration(illustrationPath, IMAGE_MAX_SIDE_LENGTH));
     if (thumbnailPaths.length > 0) {
-      await writeCopies(thumbnailPaths, await rasterizeIllustration(illustrationPath, THUMBNAIL_MAX_SIDE_PX));
+      await writeCopies(thumbnailPaths, await rasterizeIllustration(illustrationPath, THUMBNAIL_MAX_SIDE_LENGTH));
     }
   }
 
