@@ -1,42 +1,64 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-/** Each layer may import only the layers after it. */
-const LAYERS = ['navigation', 'screens', 'hooks', 'services', 'stores', 'domain', 'types'];
+const BASE_LAYERS = ['domain', 'theme', 'types', 'constants'];
 
-const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+/** The other directories of src/ that each one may import. None lists `adapters`, which only entry points import. */
+const ALLOWED_IMPORTS = {
+  navigation: ['screens', 'hooks', 'components', 'contexts', 'services', 'stores', ...BASE_LAYERS],
+  screens: ['hooks', 'components', 'contexts', 'services', 'stores', ...BASE_LAYERS],
+  hooks: ['components', 'contexts', 'services', 'stores', ...BASE_LAYERS],
+  adapters: ['components', 'contexts', ...BASE_LAYERS],
+  components: ['contexts', ...BASE_LAYERS],
+  contexts: ['services', ...BASE_LAYERS],
+  services: ['stores', ...BASE_LAYERS],
+  stores: BASE_LAYERS,
+  domain: ['theme', 'types', 'constants'],
+  theme: ['types', 'constants'],
+  types: ['constants'],
+  constants: ['types'],
+};
 
 const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({
+  ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
-    from: toSourcePaths(LAYERS.slice(0, index + 1)),
+    from: './src',
+    except: [layer, ...allowedLayers],
+    message: `src/${layer} may import only ${allowedLayers.join(', ')}.`,
   })),
+  { target: './src/*.{ts,tsx}', from: './src/adapters', message: 'Only entry points import adapters.' },
   {
-    target: toSourcePaths(['components', 'theme']),
-    from: toSourcePaths(['navigation', 'screens', 'hooks', 'services', 'stores']),
+    target: ['./src/!(adapters)/**', './src/*.{ts,tsx}'],
+    from: './modules',
+    message: 'Only adapters import native modules.',
   },
-  { target: toSourcePaths(['services', 'stores', 'domain', 'types']), from: toSourcePaths(['components', 'contexts']) },
   {
-    target: ['./src/!(adapters)/**', './src/*.tsx'],
-    from: './src/adapters',
-    message: 'Only entry points import adapters.',
+    target: ['./src', './modules', './index.ts'],
+    from: ['./dev', './test', './e2e', './bench', './scripts', './plugins'],
+    message: 'The production bundle must not include tooling.',
   },
-  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './bench'] },
 ];
+
+const PHONE_MESSAGE = 'src/ is written for phones. Stand-ins belong in dev/.';
 
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'indexedDB', '__DEV__'].map((name) => ({
   name,
-  message: 'src/ is written for phones. Stand-ins belong in dev/.',
+  message: PHONE_MESSAGE,
 }));
+
+const NETWORK_MESSAGE = 'Only the film adapter uses the network.';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
   name,
-  message: 'Only the film adapter uses the network.',
+  message: NETWORK_MESSAGE,
 }));
 
-const NETWORK_PROPERTIES = [
+/** Functions and methods of the installed libraries that send a request. */
+const NETWORK_FUNCTION_NAMES = [
   'fetch',
+  'downloadAsync',
   'downloadFileAsync',
+  'createDownloadResumable',
   'createDownloadTask',
   'createUploadTask',
   'upload',
@@ -44,7 +66,18 @@ const NETWORK_PROPERTIES = [
   'prefetch',
   'getExpoPushTokenAsync',
   'getDevicePushTokenAsync',
-].map((property) => ({ property, message: 'Only the film adapter uses the network.' }));
+];
+
+const NETWORK_PROPERTIES = NETWORK_FUNCTION_NAMES.map((property) => ({ property, message: NETWORK_MESSAGE }));
+
+const RESTRICTED_IMPORTS = [
+  { group: ['node:*', 'react-dom', 'react-native-web'], message: PHONE_MESSAGE },
+  {
+    group: ['expo', 'expo-file-system', 'expo-notifications'],
+    importNames: NETWORK_FUNCTION_NAMES,
+    message: NETWORK_MESSAGE,
+  },
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 
@@ -64,7 +97,8 @@ const HERMES_MISSING_PROPERTIES = [
 
 /** Matches a method call on an iterator, such as `map.values().filter(...)`. */
 const ITERATOR_HELPER_SELECTOR =
-  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
+  'MemberExpression[property.name!="next"] > CallExpression.object' +
+  ':matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name="matchAll"])';
 
 /** Props whose behaviour on a phone the preview does not show. */
 const RESTRICTED_PROPS = Object.entries({
@@ -89,7 +123,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['test/**', 'e2e/**'],
+    ignores: ['test/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
@@ -97,11 +131,11 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...HERMES_MISSING_GLOBALS, ...NETWORK_GLOBALS],
-      'no-restricted-imports': [
+      'no-restricted-globals': [
         'error',
-        { paths: ['expo/fetch', 'react-dom', 'react-native-web'], patterns: ['node:*'] },
+        { globals: [...BROWSER_GLOBALS, ...HERMES_MISSING_GLOBALS, ...NETWORK_GLOBALS], checkGlobalObject: true },
       ],
+      'no-restricted-imports': ['error', { patterns: RESTRICTED_IMPORTS }],
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES, ...NETWORK_PROPERTIES],
       'no-restricted-syntax': [
         'error',
@@ -112,6 +146,11 @@ module.exports = defineConfig([
   },
   {
     files: ['src/adapters/tmdbFilmSource.ts'],
-    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...HERMES_MISSING_GLOBALS] },
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { globals: [...BROWSER_GLOBALS, ...HERMES_MISSING_GLOBALS], checkGlobalObject: true },
+      ],
+    },
   },
 ]);
