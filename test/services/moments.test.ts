@@ -175,7 +175,6 @@ describe('readRestorableDraft', () => {
     ['an edit', draft],
   ])('ignores the draft of %s that a save failed to delete', async (_description, savedDraft) => {
     const dependencies = await createTestDependencies({ moments: [moment] });
-    jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
     await writeMomentDraft(dependencies, savedDraft);
     const multiRemove = jest.spyOn(dependencies.storage, 'multiRemove').mockRejectedValue(new Error('SQLITE_BUSY'));
     await saveMoment(dependencies, savedDraft);

@@ -17,7 +17,7 @@ const plan = buildPlan({ startAt: '2027-05-12T21:00:00Z', personIds: ['sam'] });
 const yearlyPlan = { ...plan, repeatYearly: true };
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
+  jest.setSystemTime(NOW);
 });
 
 describe('savePlanDraft', () => {

@@ -24,10 +24,6 @@ async function commitAndSync(dependencies: TestDependencies, update: (journal: J
   await syncAlerts(dependencies);
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
-});
-
 it('schedules and cancels nothing after a change that affects no alert', async () => {
   const dependencies = await createSyncedDependencies();
   const scheduleAlert = jest.spyOn(dependencies.notifications, 'scheduleAlert');

@@ -118,7 +118,6 @@ describe('a journal whose oldest month has damaged records', () => {
 
 describe('commitChanges', () => {
   it('stores the time of the first unexported change', async () => {
-    jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
     const dependencies = await createTestDependencies();
 
     await dependencies.journalStore.commitChanges(addMoment('first'));

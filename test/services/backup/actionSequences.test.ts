@@ -34,7 +34,7 @@ function sortPhotoRecords<Content extends Pick<Journal, 'months'>>(content: Cont
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['setTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'] });
+  jest.setSystemTime(new Date(NOW));
 });
 
 describe('after any sequence of actions', () => {

@@ -10,7 +10,7 @@ async function exportAndUnzip(dependencies) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-09T23:30:00Z'), doNotFake: ['setTimeout', 'setImmediate', 'nextTick'] });
+  jest.setSystemTime(new Date('2027-01-09T23:30:00Z'));
 });
 
 it('writes an archive in which jszip finds data.json, the pages and every media file', async () => {

@@ -31,9 +31,12 @@ const ARCHIVE_PATH = 'temp/import/backup.zip';
 let archive: Uint8Array;
 
 beforeAll(async () => {
-  jest.useFakeTimers({ now: NOW, doNotFake: ['setTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'] });
   const content = { moments: [buildMoment({ photoIds: ['imported'] })], reels: [buildReel({ id: 'reel' })] };
   archive = await exportArchive(await createDependenciesWithFiles(content));
+});
+
+beforeEach(() => {
+  jest.setSystemTime(NOW);
 });
 
 /** Moves a moment to another month, and replaces one of its photos that a reel uses. */
