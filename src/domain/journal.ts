@@ -1,10 +1,10 @@
 import { settingsSchema, type Moment, type Photo, type Settings } from '../types/entities';
 import type { Journal, MonthShards } from '../types/journal';
-import type { MonthKey } from '../types/time';
+import type { YearMonth } from '../types/time';
 import { compareNewestFirst } from './moment/momentQueries';
 import { createMonthShard } from './moment/monthShard';
 import { findByIds } from './records';
-import { getMonthKey } from './time/timestamps';
+import { getYearMonth } from './time/timestamps';
 
 export const EMPTY_JOURNAL: Journal = {
   months: {},
@@ -20,14 +20,14 @@ export const EMPTY_JOURNAL: Journal = {
 
 /** Partitions flat collections by month. A photo that no moment lists in `photoIds` is dropped. */
 export function buildMonthShards(moments: readonly Moment[], photos: readonly Photo[]): MonthShards {
-  const months: Record<MonthKey, { moments: Moment[]; photos: Photo[] }> = {};
+  const months: Record<YearMonth, { moments: Moment[]; photos: Photo[] }> = {};
   for (const moment of [...moments].sort(compareNewestFirst)) {
-    const month = (months[getMonthKey(moment.startAt)] ??= { moments: [], photos: [] });
+    const month = (months[getYearMonth(moment.startAt)] ??= { moments: [], photos: [] });
     month.moments.push(moment);
     month.photos.push(...findByIds(photos, moment.photoIds));
   }
   return Object.fromEntries(
-    Object.entries(months).map(([monthKey, month]) => [monthKey, createMonthShard(month.moments, month.photos)]),
+    Object.entries(months).map(([yearMonth, month]) => [yearMonth, createMonthShard(month.moments, month.photos)]),
   );
 }
 

@@ -4,7 +4,7 @@ import { ActionBar } from '../components/common/ActionBar';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { TopBar } from '../components/common/TopBar';
 import { CoverPhotoLayout } from '../components/moment/CoverPhotoLayout';
 import { MomentOverview } from '../components/moment/MomentOverview';
 import { findMoment, getMomentDetails } from '../domain/moment/momentQueries';
@@ -26,7 +26,7 @@ export function MomentDetailScreen({ navigation, route }: ScreenProps<'MomentDet
   const editMoment = (): void => navigation.navigate('MomentEdit', { momentId });
 
   const renderHeader = (isOverPhoto: boolean): ReactNode => (
-    <ScreenHeader
+    <TopBar
       leading={<IconButton icon="chevron-back" label="Back" isOverMedia={isOverPhoto} onPress={navigation.goBack} />}
       trailing={
         <>

@@ -62,8 +62,8 @@ export function splitIntoChunks(text: string): string[] {
 export function splitIntoShards(journal: Journal): Map<string, unknown> {
   const { months, mediaDirectoryName, ...collections } = journal;
   const shards = new Map<string, unknown>(Object.entries(collections));
-  for (const [monthKey, month] of Object.entries(months)) {
-    shards.set(`${MONTH_SHARD_PREFIX}${monthKey}`, month);
+  for (const [yearMonth, month] of Object.entries(months)) {
+    shards.set(`${MONTH_SHARD_PREFIX}${yearMonth}`, month);
   }
   return shards;
 }

@@ -1,5 +1,5 @@
 import type { Film, Moment, Person, Photo, Plan, Reel, Reminder, Settings, StoryPoster } from './entities';
-import type { CalendarDate, MonthKey, Timestamp } from './time';
+import type { CalendarDate, YearMonth, Timestamp } from './time';
 
 /** The version of both the storage format and the backup format. */
 export const SCHEMA_VERSION = 1;
@@ -22,7 +22,7 @@ export interface MonthShard {
   readonly photos: readonly Photo[];
 }
 
-export type MonthShards = Readonly<Record<MonthKey, MonthShard>>;
+export type MonthShards = Readonly<Record<YearMonth, MonthShard>>;
 
 /**
  * Immutable. An update keeps the identity of every collection and month that it does not change,

@@ -8,7 +8,7 @@ export type CalendarDate = string;
 export type ClockTime = string;
 
 /** `YYYY-MM`. */
-export type MonthKey = string;
+export type YearMonth = string;
 
 /** A `CalendarDate`, or `--MM-DD` when the year is unknown. */
 export type Birthday = string;

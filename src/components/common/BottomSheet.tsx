@@ -8,7 +8,7 @@ import { useIsAppLocked } from '../../contexts/AppLockContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { HeaderTextButton } from './HeaderTextButton';
-import { ScreenHeader } from './ScreenHeader';
+import { TopBar } from './TopBar';
 
 interface BottomSheetProps {
   title: string;
@@ -53,7 +53,7 @@ export function BottomSheet({ title, onClose, onConfirm, isFullHeight, children 
           onAccessibilityEscape={onClose}
           style={[styles.sheet, sizeStyle, { backgroundColor: colors.background, borderColor: colors.border }]}
         >
-          <ScreenHeader
+          <TopBar
             title={title}
             leading={onConfirm && <HeaderTextButton label="Cancel" onPress={onClose} />}
             trailing={<HeaderTextButton label="Done" onPress={onConfirm ?? onClose} />}

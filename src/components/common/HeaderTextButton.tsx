@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { AppText } from './AppText';
-import { HEADER_FONT_SCALE } from './ScreenHeader';
+import { HEADER_FONT_SCALE } from './TopBar';
 import { Touchable } from './Touchable';
 
 interface HeaderTextButtonProps {

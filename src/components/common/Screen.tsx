@@ -8,7 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { HeaderArtwork } from './HeaderArtwork';
 import { HeaderTextButton } from './HeaderTextButton';
 import { IconButton } from './IconButton';
-import { ScreenHeader } from './ScreenHeader';
+import { TopBar } from './TopBar';
 
 /** Before iOS 26, the status bar above a sheet has a black background in both themes. */
 const HAS_BLACK_SHEET_BACKDROP = Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 26;
@@ -38,7 +38,7 @@ export function Screen({ title, exitButton, leading, trailing, hasArtwork, child
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: topInset }]}>
       {isSheet && HAS_BLACK_SHEET_BACKDROP && <StatusBar style="light" />}
       {hasArtwork && <HeaderArtwork topInset={topInset} />}
-      <ScreenHeader
+      <TopBar
         title={title}
         leading={exitButton ? <ExitButton kind={exitButton} /> : leading}
         trailing={trailing}

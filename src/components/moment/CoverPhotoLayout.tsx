@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '../../theme/layout';
 import type { Photo } from '../../types/entities';
 import { HeaderArtwork } from '../common/HeaderArtwork';
 import { MediaImage } from '../common/MediaImage';
-import { HEADER_HEIGHT } from '../common/ScreenHeader';
+import { TOP_BAR_HEIGHT } from '../common/TopBar';
 import { Touchable } from '../common/Touchable';
 
 const COVER_HEIGHT_RATIO = 0.42;
@@ -32,7 +32,7 @@ export function CoverPhotoLayout({ photo, onOpenPhoto, renderHeader, children }:
   const isFocused = useIsFocused();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
   const coverHeight = photo ? windowHeight * COVER_HEIGHT_RATIO : insets.top + ARTWORK_HEIGHT;
-  const coverScrollDistance = coverHeight - RADIUS.sheet - insets.top - HEADER_HEIGHT;
+  const coverScrollDistance = coverHeight - RADIUS.sheet - insets.top - TOP_BAR_HEIGHT;
   const isOverPhoto = photo !== undefined && isCoverVisible;
   const backgroundStyle = { backgroundColor: colors.background };
   return (

@@ -1,6 +1,6 @@
 import type { Person, Photo } from '../../types/entities';
 import type { Journal, MomentDetails } from '../../types/journal';
-import type { MonthKey, Timestamp } from '../../types/time';
+import type { YearMonth, Timestamp } from '../../types/time';
 import type { Checkpoint } from '../batches';
 import { getMomentDetails } from '../moment/momentQueries';
 import { MOMENT_TYPE_TITLES, MOOD_LABELS } from '../moment/momentWording';
@@ -24,8 +24,8 @@ export async function buildHtmlPages(
   formatter: DateFormatter,
   checkpoint: Checkpoint,
 ): Promise<HtmlPage[]> {
-  const monthKeys = Object.keys(journal.months).sort();
-  const years = [...new Set(monthKeys.map(getYear))];
+  const yearMonths = Object.keys(journal.months).sort();
+  const years = [...new Set(yearMonths.map(getYear))];
   const yearLinks = years.map((year) => `<a href="${year}.html">${year}</a>`);
   const navigation = `<nav><a href="${INDEX_FILE_NAME}">People</a>${yearLinks.join('')}</nav>`;
 
@@ -34,9 +34,9 @@ export async function buildHtmlPages(
   const pages = [{ fileName: INDEX_FILE_NAME, html: indexHtml }];
   for (const year of years) {
     const months: string[] = [];
-    for (const monthKey of monthKeys.filter((key) => getYear(key) === year)) {
+    for (const yearMonth of yearMonths.filter((key) => getYear(key) === year)) {
       await checkpoint();
-      months.push(renderMonth(journal, monthKey, formatter));
+      months.push(renderMonth(journal, yearMonth, formatter));
     }
     pages.push({ fileName: `${year}.html`, html: renderPage(String(year), [navigation, ...months].join('\n')) });
   }
@@ -50,9 +50,9 @@ function renderPerson({ name, nickname, birthday, notes }: Person, formatter: Da
   ]);
 }
 
-function renderMonth(journal: Journal, monthKey: MonthKey, formatter: DateFormatter): string {
-  const monthName = formatter.formatDateWithoutYear(`${monthKey}-01`, 'longMonth');
-  const moments = [...(journal.months[monthKey]?.moments ?? [])].reverse();
+function renderMonth(journal: Journal, yearMonth: YearMonth, formatter: DateFormatter): string {
+  const monthName = formatter.formatDateWithoutYear(`${yearMonth}-01`, 'longMonth');
+  const moments = [...(journal.months[yearMonth]?.moments ?? [])].reverse();
   const articles = moments.map((moment) => renderMoment(getMomentDetails(journal, moment), formatter));
   return [`<h2>${escapeHtml(monthName)}</h2>`, ...articles].join('\n');
 }

@@ -3,7 +3,7 @@ import type { Journal, MomentDetails, MonthShard, MonthShards } from '../../type
 import type { CalendarDate, Timestamp } from '../../types/time';
 import { memoizeByReference, memoizeByReferenceAndKey } from '../memoize';
 import { findById, findByIds } from '../records';
-import { getCalendarDate, getMonthKey } from '../time/timestamps';
+import { getCalendarDate, getYearMonth } from '../time/timestamps';
 import { groupMoments } from './momentCounts';
 
 /** Orders by the day and clock time as entered, so the moments of one day are adjacent in any time zone. */
@@ -42,14 +42,14 @@ export function findMoment(months: MonthShards, momentId: string): Moment | unde
 
 /** Returns the moments that start on `date`, earliest first. */
 export function listMomentsOnDate(months: MonthShards, date: CalendarDate): Moment[] {
-  const monthMoments = months[getMonthKey(date)]?.moments ?? [];
+  const monthMoments = months[getYearMonth(date)]?.moments ?? [];
   return monthMoments.filter((moment) => moment.startAt.startsWith(date)).reverse();
 }
 
 /** Returns the moments that start from `firstDate` to `lastDate` inclusive, newest first. */
 export function listMomentsInRange(months: MonthShards, firstDate: CalendarDate, lastDate: CalendarDate): Moment[] {
   return Object.entries(months)
-    .filter(([monthKey]) => monthKey >= getMonthKey(firstDate) && monthKey <= getMonthKey(lastDate))
+    .filter(([yearMonth]) => yearMonth >= getYearMonth(firstDate) && yearMonth <= getYearMonth(lastDate))
     .flatMap(([, month]) => month.moments)
     .filter((moment) => moment.startAt >= firstDate && getCalendarDate(moment.startAt) <= lastDate)
     .sort(compareNewestFirst);
@@ -73,7 +73,7 @@ export const indexFirstStartAts = memoizeByReference(
 
 /** Returns the photos of `moment` in the order of its `photoIds`. */
 export function listMomentPhotos(months: MonthShards, moment: Moment): Photo[] {
-  return findByIds(months[getMonthKey(moment.startAt)]?.photos ?? [], moment.photoIds);
+  return findByIds(months[getYearMonth(moment.startAt)]?.photos ?? [], moment.photoIds);
 }
 
 export function getMomentDetails(journal: Journal, moment: Moment): MomentDetails {

@@ -1,7 +1,7 @@
 import type { Moment, Photo } from '../../types/entities';
 import type { Journal, MonthShards } from '../../types/journal';
 import { removeRecord, updateRecords } from '../records';
-import { getMonthKey } from '../time/timestamps';
+import { getYearMonth } from '../time/timestamps';
 import { compareNewestFirst, findMoment } from './momentQueries';
 import { createMonthShard } from './monthShard';
 
@@ -37,20 +37,20 @@ export function removeMoment(journal: Journal, momentId: string): Journal {
 }
 
 function insertIntoMonth(months: MonthShards, moment: Moment, photos: readonly Photo[]): MonthShards {
-  const monthKey = getMonthKey(moment.startAt);
-  const month = months[monthKey] ?? { moments: [], photos: [] };
+  const yearMonth = getYearMonth(moment.startAt);
+  const month = months[yearMonth] ?? { moments: [], photos: [] };
   return {
     ...months,
-    [monthKey]: createMonthShard([moment, ...month.moments].sort(compareNewestFirst), [...photos, ...month.photos]),
+    [yearMonth]: createMonthShard([moment, ...month.moments].sort(compareNewestFirst), [...photos, ...month.photos]),
   };
 }
 
 function removeFromMonth(months: MonthShards, moment: Moment): MonthShards {
-  const monthKey = getMonthKey(moment.startAt);
-  const { [monthKey]: month = { moments: [], photos: [] }, ...otherMonths } = months;
+  const yearMonth = getYearMonth(moment.startAt);
+  const { [yearMonth]: month = { moments: [], photos: [] }, ...otherMonths } = months;
   const moments = removeRecord(month.moments, moment.id);
   const photos = month.photos.filter((photo) => photo.momentId !== moment.id);
-  return moments.length === 0 ? otherMonths : { ...otherMonths, [monthKey]: createMonthShard(moments, photos) };
+  return moments.length === 0 ? otherMonths : { ...otherMonths, [yearMonth]: createMonthShard(moments, photos) };
 }
 
 function removePhotosFromReels(reels: Journal['reels'], photoIds: readonly string[]): Journal['reels'] {

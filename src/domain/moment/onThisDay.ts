@@ -6,7 +6,7 @@ import type { CalendarDate } from '../../types/time';
 import { allowsPrompts } from '../person/people';
 import { findByIds } from '../records';
 import { getDateInYear, getDayOfMonth, getYear, parseCalendarDate, toCalendarDate } from '../time/calendar';
-import { getCalendarDate, getMonthKey } from '../time/timestamps';
+import { getCalendarDate, getYearMonth } from '../time/timestamps';
 import { formatCount } from '../wording';
 import { listMomentYears } from './momentCounts';
 import { getMomentDetails, listMomentsOnDate } from './momentQueries';
@@ -45,7 +45,7 @@ function recursOn(date: CalendarDate, today: CalendarDate): boolean {
 }
 
 function listRecurringMoments(months: MonthShards, year: number, today: CalendarDate): Moment[] {
-  const dates = months[getMonthKey(getDateInYear(today, year))]?.summary.dates ?? [];
+  const dates = months[getYearMonth(getDateInYear(today, year))]?.summary.dates ?? [];
   return dates.filter((date) => recursOn(date, today)).flatMap((date) => listMomentsOnDate(months, date).reverse());
 }
 

@@ -17,7 +17,7 @@ export function listOngoingMoments(journal: Journal, date: CalendarDate): Moment
   const dayStart = `${date}T${DAY_START_TIME}`;
   const isOngoing = ({ startAt, endAt = '' }: Moment): boolean => startAt < date && endAt >= dayStart;
   return Object.entries(journal.months)
-    .filter(([monthKey, month]) => monthKey < date && month.summary.latestEndAt >= dayStart)
+    .filter(([yearMonth, month]) => yearMonth < date && month.summary.latestEndAt >= dayStart)
     .flatMap(([, month]) => month.moments.filter(isOngoing))
     .sort(compareNewestFirst)
     .map((moment) => getMomentDetails(journal, moment));

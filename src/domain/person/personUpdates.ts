@@ -54,9 +54,9 @@ export function replacePerson(journal: Journal, personId: string, replacementId:
 /** A month without the person keeps its identity, so it is not written again. */
 function replaceInMonths(months: MonthShards, personId: string, replacementId: string | undefined): MonthShards {
   return Object.fromEntries(
-    Object.entries(months).map(([monthKey, month]) => {
+    Object.entries(months).map(([yearMonth, month]) => {
       const moments = replaceInPersonIds(month.moments, personId, replacementId);
-      return [monthKey, moments === month.moments ? month : createMonthShard(moments, month.photos)];
+      return [yearMonth, moments === month.moments ? month : createMonthShard(moments, month.photos)];
     }),
   );
 }

@@ -5,7 +5,7 @@ import { listMomentsWithPerson } from '../moment/momentQueries';
 import { formatMomentTitle, MOMENT_TYPE_TITLES } from '../moment/momentWording';
 import { filterStartedMoments } from '../moment/startedMoments';
 import { formatPeople, getShortName } from '../person/personNames';
-import { getYear, listMonthKeys } from '../time/calendar';
+import { getYear, listYearMonths } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { getCalendarDate } from '../time/timestamps';
 import { joinDetails } from '../wording';
@@ -115,9 +115,9 @@ export function buildYearPoster(
     title,
     recordTitle: joinDetails(title, String(year)),
     statistics: [buildStatistic(moments.length, 'moment'), ...typeStatistics.slice(0, TYPE_STATISTIC_COUNT)],
-    months: listMonthKeys(year).map((monthKey) => ({
-      label: formatter.formatDateWithoutYear(`${monthKey}-01`, 'month'),
-      momentType: rankMomentTypes(moments.filter((moment) => moment.startAt.startsWith(monthKey)))[0]?.type,
+    months: listYearMonths(year).map((yearMonth) => ({
+      label: formatter.formatDateWithoutYear(`${yearMonth}-01`, 'month'),
+      momentType: rankMomentTypes(moments.filter((moment) => moment.startAt.startsWith(yearMonth)))[0]?.type,
     })),
   };
 }

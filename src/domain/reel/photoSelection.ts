@@ -2,7 +2,7 @@ import type { Moment, Person, Photo } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';
 import { isArchived } from '../person/people';
 import { findById } from '../records';
-import { getMonthKey } from '../time/timestamps';
+import { getYearMonth } from '../time/timestamps';
 
 // Rules that reels and story posters share.
 
@@ -26,7 +26,7 @@ export function resolvePhotoReference(
   months: MonthShards,
   { moment, photoId }: PhotoReference,
 ): MomentPhoto | undefined {
-  const photo = findById(months[getMonthKey(moment.startAt)]?.photos ?? [], photoId);
+  const photo = findById(months[getYearMonth(moment.startAt)]?.photos ?? [], photoId);
   return photo && { moment, photo };
 }
 

@@ -13,7 +13,7 @@ import { filterStartedMoments, MAX_ZONE_DAY_OFFSET } from '../moment/startedMome
 import { sumByYear, type YearCount } from '../moment/yearCounts';
 import { findById } from '../records';
 import { addCalendarDays, getYear, toCalendarDate } from '../time/calendar';
-import { getMonthKey } from '../time/timestamps';
+import { getYearMonth } from '../time/timestamps';
 import { excludeArchivedMoments, listPhotoReferences, samplePhotoIds, type MomentPhoto } from './photoSelection';
 
 const RECENT_DAY_COUNT = 28;
@@ -49,11 +49,11 @@ function listRecentMoments(months: MonthShards, now: Date): Moment[] {
 
 /** Counts the photos of started moments, newest year first. */
 export function countPhotosByYear(months: MonthShards, now: Date): YearCount[] {
-  const firstOpenMonthKey = getMonthKey(addCalendarDays(toCalendarDate(now), -MAX_ZONE_DAY_OFFSET));
-  const monthCounts = Object.entries(months).map(([monthKey, { moments, photos }]) => ({
-    year: getYear(monthKey),
+  const firstOpenYearMonth = getYearMonth(addCalendarDays(toCalendarDate(now), -MAX_ZONE_DAY_OFFSET));
+  const monthCounts = Object.entries(months).map(([yearMonth, { moments, photos }]) => ({
+    year: getYear(yearMonth),
     count:
-      monthKey < firstOpenMonthKey ? photos.length : listPhotoReferences(filterStartedMoments(moments, now)).length,
+      yearMonth < firstOpenYearMonth ? photos.length : listPhotoReferences(filterStartedMoments(moments, now)).length,
   }));
   return sumByYear(monthCounts);
 }

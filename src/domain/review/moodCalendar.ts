@@ -4,7 +4,7 @@ import { MOODS, type Moment, type Mood } from '../../types/entities';
 import type { CalendarDate, WeekdayIndex } from '../../types/time';
 import { groupMoments } from '../moment/momentCounts';
 import { MOOD_LABELS } from '../moment/momentWording';
-import { countDaysBetween, getWeekStart, listMonthKeys, parseCalendarDate } from '../time/calendar';
+import { countDaysBetween, getWeekStart, listYearMonths, parseCalendarDate } from '../time/calendar';
 import { getCalendarDate } from '../time/timestamps';
 import { formatCount } from '../wording';
 
@@ -29,10 +29,10 @@ interface MoodCount {
 /** Returns every day of `year`, by month. A moment counts on the day on which it starts, as on the Timeline. */
 export function buildMoodCalendar(moments: readonly Moment[], year: number): MoodMonth[] {
   const momentsByDate = groupMoments(moments, (moment) => [getCalendarDate(moment.startAt)]);
-  return listMonthKeys(year).map((monthKey) => {
-    const firstDate = `${monthKey}-01`;
+  return listYearMonths(year).map((yearMonth) => {
+    const firstDate = `${yearMonth}-01`;
     const days = Array.from({ length: getDaysInMonth(parseCalendarDate(firstDate)) }, (_, dayIndex) => {
-      const date = `${monthKey}-${String(dayIndex + 1).padStart(2, '0')}`;
+      const date = `${yearMonth}-${String(dayIndex + 1).padStart(2, '0')}`;
       const dayMoments = momentsByDate.get(date) ?? [];
       return { date, momentCount: dayMoments.length, mood: getMeanMood(dayMoments) };
     });

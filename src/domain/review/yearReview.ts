@@ -51,8 +51,8 @@ export interface YearReview {
 
 /** Newest year first. */
 export function countStartedMomentsByYear(months: MonthShards, now: Date): YearCount[] {
-  const monthCounts = Object.entries(months).map(([monthKey, { moments }]) => ({
-    year: getYear(monthKey),
+  const monthCounts = Object.entries(months).map(([yearMonth, { moments }]) => ({
+    year: getYear(yearMonth),
     count: filterStartedMoments(moments, now).length,
   }));
   return sumByYear(monthCounts);

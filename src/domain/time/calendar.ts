@@ -1,7 +1,7 @@
 import { addDays, differenceInCalendarDays, formatISO, isExists, startOfWeek } from 'date-fns';
 import { monthsInYear } from 'date-fns/constants';
 
-import type { Birthday, CalendarDate, MonthKey, Timestamp, WeekdayIndex } from '../../types/time';
+import type { Birthday, CalendarDate, YearMonth, Timestamp, WeekdayIndex } from '../../types/time';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -15,7 +15,7 @@ export function parseCalendarDate(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
-export function getYear(date: CalendarDate | MonthKey | Timestamp): number {
+export function getYear(date: CalendarDate | YearMonth | Timestamp): number {
   return Number(date.slice(0, 4));
 }
 
@@ -45,7 +45,7 @@ export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
 }
 
 /** Returns the months of `year`, January first. */
-export function listMonthKeys(year: number): MonthKey[] {
+export function listYearMonths(year: number): YearMonth[] {
   return Array.from({ length: monthsInYear }, (_, monthIndex) => `${year}-${String(monthIndex + 1).padStart(2, '0')}`);
 }
 

@@ -2,7 +2,7 @@ import type { LocaleSettings } from '../../types/adapters/system';
 import type { CalendarDate, ClockTime } from '../../types/time';
 import { memoizeByReferenceAndKey } from '../memoize';
 import { getYear } from './calendar';
-import { getMonthKey } from './timestamps';
+import { getYearMonth } from './timestamps';
 
 /** The examples are for en-US. */
 const DATE_STYLES = {
@@ -81,7 +81,7 @@ export function createDateFormatter(locale: LocaleSettings, currentYear: number)
   function formatDateRange(firstDate: CalendarDate, lastDate: CalendarDate): string {
     const firstText = formatDateWithoutYear(firstDate, 'monthDay');
     const lastText = formatDateWithoutYear(lastDate, 'monthDay');
-    if (getMonthKey(firstDate) !== getMonthKey(lastDate)) {
+    if (getYearMonth(firstDate) !== getYearMonth(lastDate)) {
       return `${firstText} – ${lastText}`;
     }
     const firstDay = formatDateWithoutYear(firstDate, 'day');

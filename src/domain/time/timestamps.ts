@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns';
 
-import type { CalendarDate, ClockTime, MonthKey, Timestamp } from '../../types/time';
+import type { CalendarDate, ClockTime, YearMonth, Timestamp } from '../../types/time';
 
 const DATE_AND_TIME_PATTERN = /^[\d-]+T[\d:.]+/;
 
@@ -24,7 +24,7 @@ export function getClockTime(timestamp: Timestamp): ClockTime {
   return timestamp.slice(11, 16);
 }
 
-export function getMonthKey(timestamp: Timestamp | CalendarDate): MonthKey {
+export function getYearMonth(timestamp: Timestamp | CalendarDate): YearMonth {
   return timestamp.slice(0, 7);
 }
 

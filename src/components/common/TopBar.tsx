@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 
-export const HEADER_HEIGHT = 56;
+export const TOP_BAR_HEIGHT = 56;
 
 /** Upper bound of the system text scale in the header. Above it, "Cancel" is wider than its side and wraps. */
 export const HEADER_FONT_SCALE = 1.15;
 
-interface ScreenHeaderProps {
+interface TopBarProps {
   title?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -16,7 +16,7 @@ interface ScreenHeaderProps {
   hasNarrowSides?: boolean;
 }
 
-export function ScreenHeader({ title, leading, trailing, hasNarrowSides }: ScreenHeaderProps): ReactNode {
+export function TopBar({ title, leading, trailing, hasNarrowSides }: TopBarProps): ReactNode {
   const sideStyle = [styles.side, hasNarrowSides && styles.narrowSide];
   return (
     <View style={styles.header}>
@@ -38,7 +38,7 @@ export function ScreenHeader({ title, leading, trailing, hasNarrowSides }: Scree
 }
 
 const styles = StyleSheet.create({
-  header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
+  header: { height: TOP_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 82, flexDirection: 'row', alignItems: 'center' },
   narrowSide: { flexBasis: 58 },
   trailing: { justifyContent: 'flex-end' },
