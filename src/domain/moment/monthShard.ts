@@ -18,6 +18,6 @@ function summarizeMoments(moments: readonly Moment[]): MonthSummary {
     personIds.forEach((personId) => firstStartAts.set(personId, startAt));
     latestEndAt = endAt > latestEndAt ? endAt : latestEndAt;
   }
-  const filmIds = new Set(moments.flatMap((moment) => moment.filmId ?? []));
+  const filmIds = new Set(moments.map((moment) => moment.filmId).filter((filmId) => filmId !== undefined));
   return { dates: [...dates], firstStartAts: [...firstStartAts], latestEndAt, filmIds: [...filmIds] };
 }

@@ -1,7 +1,6 @@
 import type { Moment, Person, Photo } from '../../types/entities';
 import type { MonthShards } from '../../types/journal';
 import { isArchived } from '../person/people';
-import { findById } from '../records';
 import { getYearMonth } from '../time/timestamps';
 
 // Rules that reels and story posters share.
@@ -19,14 +18,19 @@ export interface MomentPhoto {
 
 /** Keeps the order of `moments`, and of the photos within each one. */
 export function listPhotoReferences(moments: readonly Moment[]): PhotoReference[] {
-  return moments.flatMap((moment) => moment.photoIds.map((photoId) => ({ moment, photoId })));
+  // `flatMap` would allocate an array for each of thousands of moments.
+  const references: PhotoReference[] = [];
+  for (const moment of moments) {
+    moment.photoIds.forEach((photoId) => references.push({ moment, photoId }));
+  }
+  return references;
 }
 
 export function resolvePhotoReference(
   months: MonthShards,
   { moment, photoId }: PhotoReference,
 ): MomentPhoto | undefined {
-  const photo = findById(months[getYearMonth(moment.startAt)]?.photos ?? [], photoId);
+  const photo = months[getYearMonth(moment.startAt)]?.photos.find(({ id }) => id === photoId);
   return photo && { moment, photo };
 }
 
@@ -56,7 +60,7 @@ export function excludeArchivedMoments(
 export function samplePhotoIds(moments: readonly Moment[], maxCount: number): string[] {
   const sampledIds: string[] = [];
   for (let photoIndex = 0; sampledIds.length < maxCount; photoIndex += 1) {
-    const candidateIds = moments.flatMap((moment) => moment.photoIds[photoIndex] ?? []);
+    const candidateIds = moments.map((moment) => moment.photoIds[photoIndex]).filter((id) => id !== undefined);
     if (candidateIds.length === 0) {
       break;
     }
