@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
-import { AppText } from './AppText';
+import { CenteredMessage } from './CenteredMessage';
 import { IconBadge } from './IconBadge';
 
 interface CompactEmptyStateProps {
@@ -18,14 +18,7 @@ export function CompactEmptyState({ icon, title, message, children }: CompactEmp
   return (
     <View style={styles.emptyState}>
       <IconBadge icon={icon} size={56} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} titleVariant="heading" message={message} style={styles.texts} />
       {children}
     </View>
   );

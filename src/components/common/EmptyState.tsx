@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
-import { AppText } from './AppText';
+import { CenteredMessage } from './CenteredMessage';
 import { FadeInView } from './FadeInView';
 import { FannedCards, type FannedIcons } from './FannedCards';
 
@@ -19,14 +19,7 @@ export function EmptyState({ icons, title, message, children }: EmptyStateProps)
   return (
     <FadeInView style={styles.emptyState}>
       <FannedCards icons={icons} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} titleVariant="title" message={message} style={styles.texts} />
       <View style={styles.actions}>{children}</View>
     </FadeInView>
   );
