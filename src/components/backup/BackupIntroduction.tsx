@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout';
-import { AppText } from '../common/AppText';
+import { CenteredMessage } from '../common/CenteredMessage';
 import { FannedCards, type FannedIcons } from '../common/FannedCards';
 
 interface BackupIntroductionProps {
@@ -16,17 +16,12 @@ export function BackupIntroduction({ icons, title, message }: BackupIntroduction
   return (
     <View style={styles.introduction}>
       <FannedCards icons={icons} />
-      <AppText role="heading" variant="heading" isCentered style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textMuted" isCentered>
-        {message}
-      </AppText>
+      <CenteredMessage title={title} titleVariant="heading" message={message} style={styles.texts} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  title: { marginTop: SPACING.md },
+  texts: { gap: SPACING.xs, marginTop: SPACING.md },
 });
